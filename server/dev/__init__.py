@@ -1,0 +1,1 @@
+"""Development entry, upstream stand-ins and the sample region."""

@@ -1,0 +1,1 @@
+"""Cairnbook server: public map data for the app, with no user data."""

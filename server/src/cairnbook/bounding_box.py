@@ -1,0 +1,43 @@
+"""The bounding box type and the `bbox` query parameter."""
+
+from typing import Annotated, NamedTuple
+
+from fastapi import Depends, Query
+
+from cairnbook.errors import ApiError, ErrorCode
+
+MAX_BBOX_SPAN_DEGREES = 1.0
+
+
+class BoundingBox(NamedTuple):
+    """A WGS 84 rectangle in degrees that does not cross the antimeridian."""
+
+    west: float
+    south: float
+    east: float
+    north: float
+
+    def is_valid(self) -> bool:
+        """Return whether the edges are in range and enclose an area."""
+        return -180 <= self.west < self.east <= 180 and -90 <= self.south < self.north <= 90
+
+
+async def parse_bbox(
+    bbox: Annotated[
+        str, Query(description="w,s,e,n in degrees", max_length=120, examples=["9.5,47,9.75,47.25"])
+    ],
+) -> BoundingBox:
+    """Parse and limit the `bbox` query parameter."""
+    try:
+        west, south, east, north = (float(part) for part in bbox.split(","))
+    except ValueError as error:
+        raise ApiError(ErrorCode.INVALID_REQUEST, "bbox must be four numbers: w,s,e,n.") from error
+    bounds = BoundingBox(west, south, east, north)
+    if not bounds.is_valid():
+        raise ApiError(ErrorCode.INVALID_REQUEST, "bbox needs -180 <= w < e <= 180 and -90 <= s < n <= 90.")
+    if max(east - west, north - south) > MAX_BBOX_SPAN_DEGREES:
+        raise ApiError(ErrorCode.BBOX_TOO_LARGE, f"bbox may span at most {MAX_BBOX_SPAN_DEGREES}° per side.")
+    return bounds
+
+
+BoundingBoxDependency = Annotated[BoundingBox, Depends(parse_bbox)]

@@ -1,0 +1,1 @@
+"""Imported regions: the import pipeline and the server's coverage."""

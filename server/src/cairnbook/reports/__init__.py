@@ -1,0 +1,1 @@
+"""Community hike reports."""

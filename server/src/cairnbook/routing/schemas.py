@@ -1,0 +1,97 @@
+"""Request and response bodies of POST /route."""
+
+from enum import StrEnum
+
+from pydantic import Field
+
+from cairnbook.errors import ErrorBody
+from cairnbook.schemas import ApiModel, LatLon
+
+
+class Grade(StrEnum):
+    """SAC hiking scale."""
+
+    T1 = "T1"
+    T2 = "T2"
+    T3 = "T3"
+    T4 = "T4"
+    T5 = "T5"
+    T6 = "T6"
+
+
+class ChallengeReason(StrEnum):
+    """`steep`: gradient along the path over 30°. `alpine`: grade T4 or higher."""
+
+    STEEP = "steep"
+    ALPINE = "alpine"
+
+
+class RouteRequest(ApiModel):
+    """Waypoints in walking order. `bbox` (w, s, e, n) restricts the search."""
+
+    waypoints: list[LatLon] = Field(min_length=2)
+    round_trip: bool = False
+    bbox: tuple[float, float, float, float] | None = None
+    max_grade: Grade = Grade.T3
+
+
+class RoutePoint(ApiModel):
+    """A vertex of the route; `ele` is in metres above sea level, or null outside the DEM."""
+
+    lat: float
+    lon: float
+    ele: float | None
+
+
+class PathGrade(ApiModel):
+    """A range of `geometry` with one grade. An untagged path has grade T2 and `isAssumed`."""
+
+    start_idx: int
+    end_idx: int
+    grade: Grade
+    is_assumed: bool
+    distance_m: float
+
+
+class ChallengingSegment(ApiModel):
+    """A range of `geometry` of at least 50 m that is steep or alpine."""
+
+    start_idx: int
+    end_idx: int
+    reason: ChallengeReason
+
+
+class SnappedWaypoint(ApiModel):
+    """The point of the route that stands for a requested waypoint."""
+
+    lat: float
+    lon: float
+    snap_distance_m: float
+    geometry_idx: int
+
+
+class HarderAlternative(ApiModel):
+    """A much shorter route that `maxGrade` excludes."""
+
+    grade: Grade
+    distance_m: float
+
+
+class RouteResponse(ApiModel):
+    """A route through all waypoints."""
+
+    geometry: list[RoutePoint]
+    distance_m: float
+    ascent_m: float | None
+    descent_m: float | None
+    path_grades: list[PathGrade]
+    challenging_segments: list[ChallengingSegment]
+    snapped_waypoints: list[SnappedWaypoint]
+    harder_alternative: HarderAlternative | None
+
+
+class RouteErrorBody(ErrorBody):
+    """A refused route, with the waypoint that caused it or the grade that would allow it."""
+
+    waypoint_index: int | None = None
+    required_grade: Grade | None = None

@@ -1,0 +1,1 @@
+"""Base, terrain and slope tiles."""

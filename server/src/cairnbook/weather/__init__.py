@@ -1,0 +1,1 @@
+"""Short-range weather forecasts."""

@@ -1,0 +1,1 @@
+"""Access restrictions and protected areas."""

@@ -1,0 +1,1 @@
+"""Server tests; they run against a real PostgreSQL server with PostGIS."""

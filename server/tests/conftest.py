@@ -1,0 +1,46 @@
+import hypothesis
+import pytest
+from fastapi.testclient import TestClient
+from sqlalchemy import delete
+
+from cairnbook.config import Settings
+from cairnbook.database import Base, create_database_engine
+from cairnbook.main import create_app
+from dev.databases import create_temporary_database
+from dev.providers import create_dev_providers
+
+hypothesis.settings.register_profile("seeded", derandomize=True, max_examples=50, deadline=None)
+hypothesis.settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database() as url:
+        yield url
+
+
+@pytest.fixture
+def engine(database_url):
+    """An engine on a database whose tables are emptied after the test."""
+    engine = create_database_engine(database_url)
+    yield engine
+    with engine.begin() as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            connection.execute(delete(table))
+    engine.dispose()
+
+
+@pytest.fixture
+def settings(engine, database_url, tmp_path):
+    return Settings(database_url=database_url, data_directory=tmp_path / "data")
+
+
+@pytest.fixture
+def providers(settings):
+    return create_dev_providers(settings)
+
+
+@pytest.fixture
+def client(settings, providers):
+    with TestClient(create_app(settings, providers)) as client:
+        yield client
