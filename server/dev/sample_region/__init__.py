@@ -1,0 +1,1 @@
+"""Generates a fictional alpine valley in the North Atlantic, as an OSM extract and a DEM."""
