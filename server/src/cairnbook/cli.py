@@ -1,14 +1,18 @@
 """The `cairnbook` command."""
 
 import sys
+from pathlib import Path
+from typing import Annotated
 
 import typer
 import uvicorn
+from rich.progress import BarColumn, Progress, TaskProgressColumn, TextColumn, TimeElapsedColumn
 
 from cairnbook.config import load_settings
-from cairnbook.database import check_database, create_database_engine, migrate_database
+from cairnbook.database import check_database, create_database_engine, migrate_database, open_checked_engine
 from cairnbook.errors import OperatorError
 from cairnbook.main import create_app, create_providers
+from cairnbook.regions.importer import RegionSources, import_region
 
 cli = typer.Typer(help="Run and manage a Cairnbook server.", no_args_is_help=True, add_completion=False)
 
@@ -27,6 +31,24 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     app = create_app(settings, create_providers(settings))
     check_database(app.state.engine)
     uvicorn.run(app, host=host, port=port, access_log=False)
+
+
+@cli.command("import-region")
+def run_region_import(
+    name: str,
+    osm: Annotated[Path, typer.Option(help="OSM extract, such as an .osm.pbf file.")],
+    dem: Annotated[list[Path], typer.Option(help="GeoTIFF, .hgt or .hgt.zip; repeat for several tiles.")],
+) -> None:
+    """Import a region, or replace the region of that name."""
+    settings = load_settings()
+    with open_checked_engine(settings.database_url) as engine, _create_progress() as progress:
+        import_region(engine, settings.data_directory, name, RegionSources(osm, dem), progress)
+    typer.echo(f"Imported {name}.")
+
+
+def _create_progress() -> Progress:
+    description_column = TextColumn("{task.description}", markup=False)
+    return Progress(description_column, BarColumn(), TaskProgressColumn(), TimeElapsedColumn())
 
 
 def main() -> None:

@@ -1,5 +1,7 @@
 """The database engine, the declarative base and the schema migration."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
 
 from alembic import command
@@ -57,6 +59,17 @@ def check_database(engine: Engine) -> None:
         revision = MigrationContext.configure(connection).get_current_revision()
     if revision != ScriptDirectory(str(MIGRATIONS_DIRECTORY)).get_current_head():
         raise OperatorError(f"The database schema is at revision {revision}: run `cairnbook migrate`.")
+
+
+@contextmanager
+def open_checked_engine(database_url: str) -> Iterator[Engine]:
+    """Yield an engine that passed `check_database`, and close its connections afterwards."""
+    engine = create_database_engine(database_url)
+    try:
+        check_database(engine)
+        yield engine
+    finally:
+        engine.dispose()
 
 
 def _require_postgis_package(connection: Connection) -> None:

@@ -11,9 +11,12 @@ from cairnbook.config import Settings
 from cairnbook.database import create_database_engine
 from cairnbook.errors import ErrorCode, describe_errors, register_error_handlers
 from cairnbook.health.router import router as health_router
+from cairnbook.osm.snapshot import SnapshotStore
+from cairnbook.regions.router import router as regions_router
 
 ROUTERS = [
     health_router,
+    regions_router,
 ]
 
 
@@ -50,6 +53,7 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
     )
     app.state.settings = settings
     app.state.engine = engine
+    app.state.snapshot_store = SnapshotStore(engine, settings.data_directory)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -1,0 +1,93 @@
+"""Bilinear interpolation in one resolution level of a stored DEM file."""
+
+import threading
+from pathlib import Path
+from typing import NamedTuple
+
+import numpy as np
+import rasterio
+from numpy.typing import NDArray
+
+FloatArray = NDArray[np.float64]
+
+# Scattered positions are read in windows of at most this many pixels per side.
+SAMPLE_WINDOW_SIZE = 1024
+
+
+class _AxisInterpolation(NamedTuple):
+    """Along one axis: the pixel range to read, and each position's neighbours within that range."""
+
+    pixel_range: tuple[int, int]
+    lower: NDArray[np.intp]
+    upper: NDArray[np.intp]
+    upper_weight: FloatArray
+
+
+class DemRaster:
+    """An open north-up WGS 84 raster. Thread-safe; GDAL's block cache bounds its memory."""
+
+    def __init__(self, path: Path, overview_level: int | None = None) -> None:
+        self._dataset = rasterio.open(path, overview_level=overview_level)
+        self._lock = threading.Lock()
+        self._west, _, _, self._north = self._dataset.bounds
+        self._height, self._width = self._dataset.shape
+        self.pixel_width_degrees: float = self._dataset.res[0]
+        self.pixel_height_degrees: float = self._dataset.res[1]
+        self.overview_count = len(self._dataset.overviews(1))
+
+    def sample(self, lons: FloatArray, lats: FloatArray) -> FloatArray:
+        """Interpolate at each (lon, lat) pair of two 1-D arrays; NaN outside the raster."""
+        columns, is_column_inside = self._locate_columns(lons)
+        rows, is_row_inside = self._locate_rows(lats)
+        elevations = np.full(len(lons), np.nan)
+        inside = np.flatnonzero(is_column_inside & is_row_inside)
+        window_keys = rows[inside] // SAMPLE_WINDOW_SIZE * self._width + columns[inside] // SAMPLE_WINDOW_SIZE
+        for window_key in np.unique(window_keys):
+            indexes = inside[window_keys == window_key]
+            x = _prepare_interpolation(columns[indexes], self._width)
+            y = _prepare_interpolation(rows[indexes], self._height)
+            pixels = self._read_pixels(x, y)
+            north = _interpolate(pixels[y.lower, x.lower], pixels[y.lower, x.upper], x.upper_weight)
+            south = _interpolate(pixels[y.upper, x.lower], pixels[y.upper, x.upper], x.upper_weight)
+            elevations[indexes] = _interpolate(north, south, y.upper_weight)
+        return elevations
+
+    def sample_grid(self, lons: FloatArray, lats: FloatArray) -> FloatArray:
+        """Interpolate at each combination of `lats` (rows) and `lons` (columns); NaN outside the raster."""
+        columns, is_column_inside = self._locate_columns(lons)
+        rows, is_row_inside = self._locate_rows(lats)
+        elevations = np.full((len(lats), len(lons)), np.nan)
+        if is_column_inside.any() and is_row_inside.any():
+            x = _prepare_interpolation(columns[is_column_inside], self._width)
+            y = _prepare_interpolation(rows[is_row_inside], self._height)
+            pixels = self._read_pixels(x, y)
+            resampled_rows = _interpolate(pixels[:, x.lower], pixels[:, x.upper], x.upper_weight)
+            elevations[np.ix_(is_row_inside, is_column_inside)] = _interpolate(
+                resampled_rows[y.lower], resampled_rows[y.upper], y.upper_weight[:, np.newaxis]
+            )
+        return elevations
+
+    def _locate_columns(self, lons: FloatArray) -> tuple[FloatArray, NDArray[np.bool_]]:
+        columns = (lons - self._west) / self.pixel_width_degrees
+        return columns, (columns >= 0) & (columns <= self._width)
+
+    def _locate_rows(self, lats: FloatArray) -> tuple[FloatArray, NDArray[np.bool_]]:
+        rows = (self._north - lats) / self.pixel_height_degrees
+        return rows, (rows >= 0) & (rows <= self._height)
+
+    def _read_pixels(self, x: _AxisInterpolation, y: _AxisInterpolation) -> FloatArray:
+        with self._lock:
+            return np.asarray(self._dataset.read(1, window=(y.pixel_range, x.pixel_range)), np.float64)
+
+
+def _prepare_interpolation(offsets: FloatArray, pixel_count: int) -> _AxisInterpolation:
+    """Find the pixel centres on both sides of `offsets`, which count pixels from the raster's edge."""
+    centres = np.clip(offsets - 0.5, 0, pixel_count - 1)
+    lower = np.floor(centres).astype(np.intp)
+    upper = np.ceil(centres).astype(np.intp)
+    start = int(lower.min())
+    return _AxisInterpolation((start, int(upper.max()) + 1), lower - start, upper - start, centres - lower)
+
+
+def _interpolate(lower: FloatArray, upper: FloatArray, upper_weight: FloatArray) -> FloatArray:
+    return lower + (upper - lower) * upper_weight

@@ -1,0 +1,1 @@
+"""What the feature packages share to import OpenStreetMap (OSM) data and to serve it."""

@@ -1,0 +1,121 @@
+"""Imports and deletes regions, each in one transaction, so that the API serves the old data until commit."""
+
+import uuid
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
+from dataclasses import dataclass
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+from geoalchemy2.shape import from_shape, to_shape
+from rich.progress import Progress
+from shapely.geometry.base import BaseGeometry
+from sqlalchemy import Connection, Engine, delete, func, select
+from sqlalchemy.dialects.postgresql import insert
+
+from cairnbook.bounding_box import BoundingBox
+from cairnbook.database import open_connection
+from cairnbook.elevation.conversion import convert_dem
+from cairnbook.elevation.storage import delete_dem_files, get_dem_path
+from cairnbook.errors import OperatorError
+from cairnbook.osm.context import ImportContext
+from cairnbook.osm.extract import create_empty_extract, open_extract
+from cairnbook.osm.models import Region
+from cairnbook.osm.rows import release_region_rows
+from cairnbook.osm.snapshot import load_snapshot
+from cairnbook.regions.boundary import find_boundary
+from cairnbook.regions.steps import IMPORT_STEPS
+
+IMPORT_ADVISORY_LOCK_KEY = 1
+
+
+@dataclass(frozen=True)
+class RegionSources:
+    """The input files of an import. Without `boundary`, it is derived from the OSM file."""
+
+    osm_path: Path
+    dem_paths: Sequence[Path]
+    boundary: BaseGeometry | None = None
+    is_downloaded: bool = False
+
+
+def import_region(
+    engine: Engine, data_directory: Path, name: str, sources: RegionSources, progress: Progress | None = None
+) -> None:
+    """Create or replace the region `name`. A failure leaves the database and the DEM files unchanged."""
+    progress = progress or Progress(disable=True)
+    import_id = uuid.uuid4()
+    with (
+        _connect_exclusively(engine) as connection,
+        create_work_directory(data_directory) as work_directory,
+        open_extract(sources.osm_path, work_directory) as extract,
+    ):
+        boundary = sources.boundary or find_boundary(extract)
+        if boundary is None:
+            raise OperatorError(f"{sources.osm_path} holds no OSM nodes.")
+        bounds = BoundingBox(*boundary.bounds)
+        replaced_import_ids = connection.scalars(select(Region.import_id).where(Region.name == name)).all()
+        try:
+            convert_dem(sources.dem_paths, bounds, get_dem_path(data_directory, import_id), progress)
+            region_id = _save_region(connection, name, boundary, import_id, sources.is_downloaded)
+            elevation = load_snapshot(connection, data_directory).elevation
+            _run_steps(ImportContext(connection, region_id, bounds, extract, elevation, progress))
+        except BaseException:
+            delete_dem_files(data_directory, [import_id])
+            raise
+        # Outside the try block: a commit that raises may still have succeeded, and then needs its DEM.
+        connection.commit()
+    delete_dem_files(data_directory, replaced_import_ids)
+
+
+def delete_region(engine: Engine, data_directory: Path, name: str, progress: Progress | None = None) -> None:
+    """Delete the region `name`, its DEM file and all rows that no other region holds."""
+    progress = progress or Progress(disable=True)
+    with _connect_exclusively(engine) as connection:
+        region = connection.execute(delete(Region).where(Region.name == name).returning(Region)).first()
+        if region is None:
+            raise OperatorError(f"No region is named {name!r}: see `cairnbook list-regions`.")
+        bounds = BoundingBox(*to_shape(region.boundary).bounds)
+        elevation = load_snapshot(connection, data_directory).elevation
+        _run_steps(ImportContext(connection, region.id, bounds, create_empty_extract(), elevation, progress))
+        # Steps that derive rows from the elevation model have created some where another region overlaps.
+        release_region_rows(connection, region.id)
+        connection.commit()
+    delete_dem_files(data_directory, [region.import_id])
+
+
+@contextmanager
+def create_work_directory(data_directory: Path) -> Iterator[Path]:
+    """Yield a temporary directory under `data_directory`, since the system's may be held in memory."""
+    data_directory.mkdir(parents=True, exist_ok=True)
+    with TemporaryDirectory(prefix="import-", dir=data_directory) as directory:
+        yield Path(directory)
+
+
+@contextmanager
+def _connect_exclusively(engine: Engine) -> Iterator[Connection]:
+    """Yield a connection whose transaction waits for, and then excludes, all other imports."""
+    with open_connection(engine) as connection:
+        connection.execute(select(func.pg_advisory_xact_lock(IMPORT_ADVISORY_LOCK_KEY)))
+        yield connection
+
+
+def _save_region(
+    connection: Connection, name: str, boundary: BaseGeometry, import_id: uuid.UUID, is_downloaded: bool
+) -> int:
+    values = {
+        "boundary": from_shape(boundary, srid=4326),
+        "import_id": import_id,
+        "imported_at": func.now(),
+        "is_downloaded": is_downloaded,
+    }
+    statement = insert(Region).values(name=name, **values)
+    upsert = statement.on_conflict_do_update(index_elements=[Region.name], set_=values)
+    return connection.execute(upsert.returning(Region.id)).scalar_one()
+
+
+def _run_steps(context: ImportContext) -> None:
+    for label, run_step in IMPORT_STEPS:
+        task_id = context.progress.add_task(label, total=None)
+        run_step(context)
+        context.progress.update(task_id, total=1, completed=1)

@@ -1,0 +1,13 @@
+"""The steps of an import, in order.
+
+A step replaces the region's data with what the context's extract holds. Deleting a region runs the same
+steps on an empty extract.
+"""
+
+from collections.abc import Callable
+
+from cairnbook.osm.context import ImportContext
+
+IMPORT_STEPS: list[tuple[str, Callable[[ImportContext], None]]] = [
+    # Each item is (progress label, function).
+]
