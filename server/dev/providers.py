@@ -2,8 +2,11 @@
 
 from cairnbook.config import Settings
 from cairnbook.main import Providers
+from cairnbook.routing.service import GraphRouteFinder
 
 
 def create_dev_providers(settings: Settings) -> Providers:
     """Combine the real route finder with stand-ins for the upstream clients."""
-    return Providers()
+    return Providers(
+        route_finder=GraphRouteFinder(settings.graph_cache_size_mb),
+    )

@@ -13,6 +13,7 @@ class Settings(BaseSettings):
 
     database_url: str = Field(pattern=r"^postgres(ql)?://")
     data_directory: Path
+    graph_cache_size_mb: int = Field(default=512, ge=0)
 
 
 def load_settings() -> Settings:

@@ -13,10 +13,13 @@ from cairnbook.errors import ErrorCode, describe_errors, register_error_handlers
 from cairnbook.health.router import router as health_router
 from cairnbook.osm.snapshot import SnapshotStore
 from cairnbook.regions.router import router as regions_router
+from cairnbook.routing.router import router as routing_router
+from cairnbook.routing.service import GraphRouteFinder, RouteFinder
 
 ROUTERS = [
     health_router,
     regions_router,
+    routing_router,
 ]
 
 
@@ -24,10 +27,14 @@ ROUTERS = [
 class Providers:
     """The parts of the API that have a stand-in: the route finder and the upstream clients."""
 
+    route_finder: RouteFinder
+
 
 def create_providers(settings: Settings) -> Providers:
     """Create the production providers."""
-    return Providers()
+    return Providers(
+        route_finder=GraphRouteFinder(settings.graph_cache_size_mb),
+    )
 
 
 def create_app(settings: Settings, providers: Providers) -> FastAPI:
@@ -54,6 +61,7 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
     app.state.settings = settings
     app.state.engine = engine
     app.state.snapshot_store = SnapshotStore(engine, settings.data_directory)
+    app.state.route_finder = providers.route_finder
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

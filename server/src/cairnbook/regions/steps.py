@@ -7,7 +7,9 @@ steps on an empty extract.
 from collections.abc import Callable
 
 from cairnbook.osm.context import ImportContext
+from cairnbook.routing.importer import import_routing_graph
 
 IMPORT_STEPS: list[tuple[str, Callable[[ImportContext], None]]] = [
     # Each item is (progress label, function).
+    ("Routing graph", import_routing_graph),
 ]

@@ -1,9 +1,11 @@
 """Request and response bodies of POST /route."""
 
 from enum import StrEnum
+from typing import Self
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
+from cairnbook.bounding_box import BoundingBox
 from cairnbook.errors import ErrorBody
 from cairnbook.schemas import ApiModel, LatLon
 
@@ -33,6 +35,22 @@ class RouteRequest(ApiModel):
     round_trip: bool = False
     bbox: tuple[float, float, float, float] | None = None
     max_grade: Grade = Grade.T3
+
+    @model_validator(mode="after")
+    def check_bbox(self) -> Self:
+        """Require `bbox` to be valid and to contain every waypoint."""
+        if self.bbox is None:
+            return self
+        west, south, east, north = self.bbox
+        if not BoundingBox(west, south, east, north).is_valid():
+            raise ValueError("bbox needs -180 <= w < e <= 180 and -90 <= s < n <= 90")
+        if not all(west <= item.lon <= east and south <= item.lat <= north for item in self.waypoints):
+            raise ValueError("bbox must contain every waypoint")
+        return self
+
+    def list_stops(self) -> list[LatLon]:
+        """Return the waypoints, followed by the first one again on a round trip."""
+        return [*self.waypoints, self.waypoints[0]] if self.round_trip else self.waypoints
 
 
 class RoutePoint(ApiModel):

@@ -1,0 +1,66 @@
+"""POST /route and GET /graph/{x}/{y}."""
+
+import hashlib
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, Header, Path, Request, Response
+
+from cairnbook.dependencies import EngineDependency
+from cairnbook.errors import ErrorCode, describe_errors
+from cairnbook.osm.snapshot import SnapshotDependency
+from cairnbook.routing.geometry import TILES_PER_AXIS, TileId
+from cairnbook.routing.planner import check_request_limits
+from cairnbook.routing.schemas import RouteErrorBody, RouteRequest, RouteResponse
+from cairnbook.routing.service import RouteFinder
+from cairnbook.routing.tile_store import load_tile_data
+
+GRAPH_TILE_MEDIA_TYPE = "application/octet-stream"
+
+router = APIRouter(tags=["routing"])
+
+TileCoordinate = Annotated[int, Path(ge=0, lt=TILES_PER_AXIS)]
+
+
+async def get_route_finder(request: Request) -> RouteFinder:
+    """Return the app's route finder."""
+    route_finder: RouteFinder = request.app.state.route_finder
+    return route_finder
+
+
+@router.post(
+    "/route", responses={422: {"model": RouteErrorBody}, **describe_errors(ErrorCode.BODY_TOO_LARGE)}
+)
+def find_route(
+    route_request: RouteRequest,
+    route_finder: Annotated[RouteFinder, Depends(get_route_finder)],
+    engine: EngineDependency,
+    snapshot: SnapshotDependency,
+) -> RouteResponse:
+    """Find a hiking route through at most 50 waypoints and of at most 300 km."""
+    check_request_limits(route_request)
+    return route_finder.find_route(route_request, engine, snapshot)
+
+
+@router.get(
+    "/graph/{x}/{y}",
+    response_class=Response,
+    responses={
+        200: {"content": {GRAPH_TILE_MEDIA_TYPE: {}}},
+        304: {"description": "Not Modified"},
+        **describe_errors(ErrorCode.NOT_FOUND),
+    },
+)
+def get_graph_tile(
+    x: TileCoordinate,
+    y: TileCoordinate,
+    engine: EngineDependency,
+    if_none_match: Annotated[str, Header(include_in_schema=False)] = "",
+) -> Response:
+    """Return a zoom 13 tile of the routing graph. Where no path exists, the tile has no edges."""
+    with engine.connect() as connection:
+        data = load_tile_data(connection, TileId(x, y))
+    etag = f'"{hashlib.sha256(data).hexdigest()[:32]}"'
+    headers = {"ETag": etag, "Cache-Control": "public, no-cache"}
+    if etag in if_none_match:
+        return Response(status_code=304, headers=headers)
+    return Response(data, media_type=GRAPH_TILE_MEDIA_TYPE, headers=headers)

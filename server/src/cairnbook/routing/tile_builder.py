@@ -1,0 +1,66 @@
+"""Splits a way network into the edges of one graph tile."""
+
+from collections.abc import Sequence
+
+import numpy as np
+
+from cairnbook.routing.arrays import BoolArray, FloatArray
+from cairnbook.routing.geometry import UNITS_PER_DEGREE, TileId, project_to_grid
+from cairnbook.routing.grades import ASSUMED_GRADE
+from cairnbook.routing.graph_tile import GraphTile
+from cairnbook.routing.way_network import Way, WayNetwork
+from cairnbook.routing.way_rules import calculate_segment_costs
+
+
+def match_tile_segments(tile_id: TileId, network: WayNetwork) -> BoolArray:
+    """Return for each segment whether it belongs to `tile_id`, which its midpoint decides."""
+    lats, lons = (
+        (values[network.segment_starts] + values[network.segment_ends]) / (2 * UNITS_PER_DEGREE)
+        for values in (network.vertex_lats, network.vertex_lons)
+    )
+    xs, ys = project_to_grid(lats, lons)
+    is_in_tile: BoolArray = (np.floor(xs) == tile_id.x) & (np.floor(ys) == tile_id.y)
+    return is_in_tile
+
+
+def build_graph_tile(
+    ways: Sequence[Way], network: WayNetwork, elevations_m: FloatArray, is_in_tile: BoolArray
+) -> GraphTile:
+    """Chain the segments of `is_in_tile` into edges that end at junctions, way ends and the tile's border."""
+    starts, ends = network.segment_starts[is_in_tile], network.segment_ends[is_in_tile]
+    segment_ways, lengths_m = network.segment_ways[is_in_tile], network.segment_lengths_m[is_in_tile]
+    degrees = network.calculate_degrees()
+    continues_edge = (
+        (starts[1:] == ends[:-1]) & (segment_ways[1:] == segment_ways[:-1]) & (degrees[starts[1:]] == 2)
+    )
+    first_segments = np.flatnonzero(np.append(True, ~continues_edge))
+    last_segments = np.flatnonzero(np.append(~continues_edge, True))
+    points = np.insert(ends, first_segments, starts[first_segments])
+
+    node_vertices = np.union1d(starts[first_segments], ends[last_segments])
+    is_border = network.sum_by_vertex(np.where(is_in_tile, 0.0, 1.0))[node_vertices] > 0
+    node_by_vertex = np.empty(len(degrees), np.int32)
+    node_by_vertex[np.append(node_vertices[is_border], node_vertices[~is_border])] = np.arange(
+        len(node_vertices)
+    )
+
+    rises_m = elevations_m[ends] - elevations_m[starts]
+    cost_factors = np.array([way.cost_factor for way in ways])[segment_ways]
+    forward_costs = calculate_segment_costs(lengths_m, rises_m, cost_factors)
+    backward_costs = calculate_segment_costs(lengths_m, -rises_m, cost_factors)
+    grades = [ways[index].grade for index in segment_ways[first_segments]]
+    return GraphTile(
+        node_count=len(node_vertices),
+        border_node_count=int(is_border.sum()),
+        point_lats=network.vertex_lats[points],
+        point_lons=network.vertex_lons[points],
+        point_elevations_m=elevations_m[points].round(1),
+        edge_point_counts=last_segments - first_segments + 2,
+        edge_start_nodes=node_by_vertex[starts[first_segments]],
+        edge_end_nodes=node_by_vertex[ends[last_segments]],
+        edge_lengths_m=np.add.reduceat(lengths_m, first_segments),
+        edge_forward_costs=np.add.reduceat(forward_costs, first_segments),
+        edge_backward_costs=np.add.reduceat(backward_costs, first_segments),
+        edge_grades=np.array([grade or ASSUMED_GRADE for grade in grades]),
+        edge_is_assumed=np.array([grade is None for grade in grades]),
+    )
