@@ -44,3 +44,11 @@ def providers(settings):
 def client(settings, providers):
     with TestClient(create_app(settings, providers)) as client:
         yield client
+
+
+@pytest.fixture
+def import_steps(monkeypatch):
+    """Replaces the feature packages' import steps with a list that starts empty."""
+    steps = []
+    monkeypatch.setattr("cairnbook.regions.importer.IMPORT_STEPS", steps)
+    return steps

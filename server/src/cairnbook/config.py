@@ -15,6 +15,12 @@ class Settings(BaseSettings):
     data_directory: Path
     graph_cache_size_mb: int = Field(default=512, ge=0)
 
+    geofabrik_url: str = "https://download.geofabrik.de"
+    copernicus_dem_url: str = "https://copernicus-dem-30m.s3.amazonaws.com"
+    region_max_age_days: int = Field(default=7, ge=1)
+    redis_url: str | None = Field(default=None, pattern=r"^rediss?://")
+    redis_key_prefix: str = "cairnbook:"
+
 
 def load_settings() -> Settings:
     """Read the settings from the environment, or raise an error that names each invalid variable."""

@@ -2,13 +2,15 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
+from enum import Enum
 from pathlib import Path
 
+import psycopg
 from alembic import command
 from alembic.config import Config
 from alembic.runtime.migration import MigrationContext
 from alembic.script import ScriptDirectory
-from sqlalchemy import Connection, Engine, create_engine, make_url, text
+from sqlalchemy import Connection, Engine, create_engine, event, make_url, text
 from sqlalchemy.exc import OperationalError, ProgrammingError
 from sqlalchemy.orm import DeclarativeBase
 
@@ -16,19 +18,45 @@ from cairnbook.errors import OperatorError
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 CONNECT_TIMEOUT_S = 3
+# The pool has no overflow, since each new connection has to load PostGIS.
+POOL_SIZE = 10
+POOL_TIMEOUT_S = 15
 
 
 class Base(DeclarativeBase):
     """Base of all table models."""
 
 
+class AdvisoryLock(Enum):
+    """Keys of PostgreSQL advisory locks."""
+
+    # Exclusive for a whole import or deletion.
+    REGION_IMPORT = 1
+    # Shared while a process opens the regions' DEM files; exclusive for the commit that replaces one.
+    DEM_FILES = 2
+
+
 def create_database_engine(database_url: str) -> Engine:
     """Create a psycopg engine for a plain `postgresql://` URL."""
-    return create_engine(
-        make_url(database_url).set(drivername="postgresql+psycopg"),
+    try:
+        url = make_url(database_url)
+    except ValueError as error:
+        raise OperatorError(
+            "DATABASE_URL must look like postgresql://user:password@host:5432/name."
+        ) from error
+    engine = create_engine(
+        url.set(drivername="postgresql+psycopg"),
         pool_pre_ping=True,
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_S,
+        pool_use_lifo=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_S},
+        # Parameters hold coordinates, which must not reach a log through an exception's message.
+        hide_parameters=True,
     )
+    event.listen(engine, "connect", _disable_jit)
+    return engine
 
 
 def open_connection(engine: Engine) -> Connection:
@@ -70,6 +98,12 @@ def open_checked_engine(database_url: str) -> Iterator[Engine]:
         yield engine
     finally:
         engine.dispose()
+
+
+def _disable_jit(connection: psycopg.Connection, _pool_entry: object) -> None:
+    # The high cost estimates of PostGIS functions trigger compilation that takes longer than the query.
+    connection.execute("SET jit = off")
+    connection.commit()
 
 
 def _require_postgis_package(connection: Connection) -> None:

@@ -8,7 +8,6 @@ from pathlib import Path
 
 import numpy as np
 import rasterio
-from affine import Affine
 from numpy.typing import NDArray
 from rasterio import windows
 from rasterio.coords import disjoint_bounds
@@ -16,6 +15,7 @@ from rasterio.enums import Resampling
 from rasterio.errors import NotGeoreferencedWarning, RasterioError
 from rasterio.fill import fillnodata
 from rasterio.io import DatasetReader
+from rasterio.transform import Affine
 from rasterio.warp import calculate_default_transform, reproject, transform_bounds
 from rich.progress import Progress
 from scipy import ndimage
@@ -30,6 +30,8 @@ CLIP_MARGIN_DEGREES = 0.05
 CHUNK_SIZE = 2048
 CHUNK_PADDING = 256
 MIN_OVERVIEW_SIZE = 32
+# Some files use -9999 or -32768 for voids without declaring it.
+MIN_NODATA_MAGNITUDE = 9999
 GDAL_CACHE_BYTES = 128 * 2**20
 STORED_PROFILE = {
     "driver": "GTiff",
@@ -99,9 +101,9 @@ def _calculate_output_grid(sources: list[DatasetReader], bounds: BoundingBox) ->
     south = max(bounds.south - CLIP_MARGIN_DEGREES, min(souths))
     east = min(bounds.east + CLIP_MARGIN_DEGREES, max(easts))
     north = min(bounds.north + CLIP_MARGIN_DEGREES, max(norths))
-    left, top = map(round, ~grid * (west, north))
-    right, bottom = map(round, ~grid * (east, south))
-    return grid * Affine.translation(left, top), max(right - left, 1), max(bottom - top, 1)
+    rows, columns = np.round(windows.from_bounds(west, south, east, north, grid).toranges())
+    window = windows.Window.from_slices(tuple(rows), tuple(columns), boundless=True)
+    return windows.transform(window, grid), max(int(window.width), 1), max(int(window.height), 1)
 
 
 def _convert_chunk(
@@ -132,6 +134,7 @@ def _convert_chunk(
             )
         except RasterioError as error:
             raise OperatorError(f"{source.name} is truncated or corrupt: download it again.") from error
+    elevations[np.abs(elevations) >= MIN_NODATA_MAGNITUDE] = np.nan
     return _fill_voids(elevations)[CHUNK_PADDING:-CHUNK_PADDING, CHUNK_PADDING:-CHUNK_PADDING]
 
 

@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from pathlib import Path
 
 import numpy as np
+import rasterio
 from numpy.typing import ArrayLike
 
 from cairnbook.elevation.raster import DemRaster, FloatArray
@@ -21,6 +22,7 @@ class ElevationModel:
     def __init__(self, dem_paths: Sequence[Path]) -> None:
         pyramids = [_open_pyramid(path) for path in dem_paths]
         self._pyramids = sorted(pyramids, key=lambda pyramid: round(pyramid[0].pixel_height_degrees, 9))
+        self.footprints = [pyramid[0].bounds for pyramid in self._pyramids]
 
     def sample(self, lons: ArrayLike, lats: ArrayLike) -> FloatArray:
         """Return the elevation at each (lon, lat) pair of two arrays of equal shape."""
@@ -63,8 +65,9 @@ class ElevationModel:
 
 def _open_pyramid(path: Path) -> list[DemRaster]:
     """Open the full resolution of `path` and its overviews, finest first."""
-    raster = DemRaster(path)
-    return [raster, *(DemRaster(path, level) for level in range(raster.overview_count))]
+    dataset = rasterio.open(path)
+    overviews = [rasterio.open(path, overview_level=level) for level in range(len(dataset.overviews(1)))]
+    return [DemRaster(level) for level in (dataset, *overviews)]
 
 
 def _select_level(pyramid: list[DemRaster], spacing_degrees: float) -> DemRaster:

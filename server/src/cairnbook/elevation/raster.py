@@ -1,12 +1,13 @@
 """Bilinear interpolation in one resolution level of a stored DEM file."""
 
 import threading
-from pathlib import Path
 from typing import NamedTuple
 
 import numpy as np
-import rasterio
 from numpy.typing import NDArray
+from rasterio.io import DatasetReader
+
+from cairnbook.bounding_box import BoundingBox
 
 FloatArray = NDArray[np.float64]
 
@@ -26,14 +27,13 @@ class _AxisInterpolation(NamedTuple):
 class DemRaster:
     """An open north-up WGS 84 raster. Thread-safe; GDAL's block cache bounds its memory."""
 
-    def __init__(self, path: Path, overview_level: int | None = None) -> None:
-        self._dataset = rasterio.open(path, overview_level=overview_level)
+    def __init__(self, dataset: DatasetReader) -> None:
+        self._dataset = dataset
         self._lock = threading.Lock()
-        self._west, _, _, self._north = self._dataset.bounds
         self._height, self._width = self._dataset.shape
+        self.bounds = BoundingBox(*self._dataset.bounds)
         self.pixel_width_degrees: float = self._dataset.res[0]
         self.pixel_height_degrees: float = self._dataset.res[1]
-        self.overview_count = len(self._dataset.overviews(1))
 
     def sample(self, lons: FloatArray, lats: FloatArray) -> FloatArray:
         """Interpolate at each (lon, lat) pair of two 1-D arrays; NaN outside the raster."""
@@ -68,11 +68,11 @@ class DemRaster:
         return elevations
 
     def _locate_columns(self, lons: FloatArray) -> tuple[FloatArray, NDArray[np.bool_]]:
-        columns = (lons - self._west) / self.pixel_width_degrees
+        columns = (lons - self.bounds.west) / self.pixel_width_degrees
         return columns, (columns >= 0) & (columns <= self._width)
 
     def _locate_rows(self, lats: FloatArray) -> tuple[FloatArray, NDArray[np.bool_]]:
-        rows = (self._north - lats) / self.pixel_height_degrees
+        rows = (self.bounds.north - lats) / self.pixel_height_degrees
         return rows, (rows >= 0) & (rows <= self._height)
 
     def _read_pixels(self, x: _AxisInterpolation, y: _AxisInterpolation) -> FloatArray:

@@ -3,6 +3,7 @@
 from collections.abc import Collection, Iterator, Mapping
 from contextlib import contextmanager
 from dataclasses import dataclass
+from itertools import islice
 from pathlib import Path
 from typing import cast
 
@@ -137,9 +138,14 @@ class OsmExtract:
         areas = osmium.BufferIterator(tag_filter)
         handlers = [self._create_location_handler(), manager.second_pass_to_buffer(areas), tag_filter]
         with osmium.io.Reader(self._source, osmium.osm.WAY) as reader:
-            for _way in osmium.OsmFileIterator(reader, *handlers):
-                if areas:
-                    yield from cast(Iterator[Area], areas)
+            try:
+                for _way in osmium.OsmFileIterator(reader, *handlers):
+                    if areas:
+                        yield from cast(Iterator[Area], areas)
+            except RuntimeError as error:
+                raise OperatorError(
+                    f"Cannot assemble areas: run `osmium sort` on the OSM file ({error})."
+                ) from error
         yield from cast(Iterator[Area], areas)
 
     def _create_location_handler(self) -> osmium.NodeLocationsForWays:
@@ -151,14 +157,11 @@ class OsmExtract:
 @contextmanager
 def open_extract(osm_path: Path, index_directory: Path) -> Iterator[OsmExtract]:
     """Validate `osm_path` and index its node locations in a file under `index_directory`."""
+    if "," in str(index_directory):
+        raise OperatorError("osmium cannot store its index under a path with a comma: change DATA_DIRECTORY.")
     locations = osmium.index.create_map(f"sparse_file_array,{index_directory / 'node-locations'}")
-    handler = osmium.NodeLocationsForWays(locations)
-    handler.ignore_errors()
     try:
-        osmium.apply(osm_path, handler)
-    except (RuntimeError, ValueError, osmium.InvalidLocationError) as error:
-        raise OperatorError(f"{osm_path} is not a readable OSM file ({error}).") from error
-    try:
+        _index_locations(osm_path, locations)
         yield OsmExtract(osm_path, locations)
     finally:
         locations.clear()
@@ -167,6 +170,22 @@ def open_extract(osm_path: Path, index_directory: Path) -> Iterator[OsmExtract]:
 def create_empty_extract() -> OsmExtract:
     """Create an extract without any object."""
     return OsmExtract(osmium.io.FileBuffer(b"\n", "opl"), osmium.index.create_map("flex_mem"))
+
+
+def _index_locations(osm_path: Path, locations: osmium.index.LocationTable) -> None:
+    handler = osmium.NodeLocationsForWays(locations)
+    handler.ignore_errors()
+    try:
+        osmium.apply(osm_path, handler)
+    except (RuntimeError, ValueError, osmium.InvalidLocationError) as error:
+        raise OperatorError(f"{osm_path} is not a readable OSM file ({error}).") from error
+    # The handler sorts the index when it meets a way, and Overpass writes nodes after their ways.
+    osmium.apply(osmium.io.FileBuffer(b"w1\n", "opl"), handler)
+    first_node_id = next((node.id for node in osmium.FileProcessor(osm_path, osmium.osm.NODE)), None)
+    if first_node_id is None:
+        raise OperatorError(f"{osm_path} holds no OSM nodes.")
+    if first_node_id < 0:
+        raise OperatorError(f"{osm_path} holds negative ids: upload the edits to OSM and export it again.")
 
 
 def _create_filter(selector: TagSelector) -> osmium.BaseFilter:
@@ -180,7 +199,8 @@ def _read_matching_tags(tags: TagList, selector: TagSelector) -> dict[str, str] 
     for key, values in selector.items():
         value = tags.get(key)
         if value is not None and (values is None or value in values):
-            return dict(tags)
+            # Exhausting the iterator throws a C++ exception, which costs more than reading the tags.
+            return dict(islice(tags, len(tags)))
     return None
 
 

@@ -1,6 +1,6 @@
 """Table rows that several regions may share, and their bulk replacement."""
 
-from collections.abc import Callable, Iterable, Mapping
+from collections.abc import Iterable, Iterator, Mapping
 from itertools import islice
 from typing import Any, cast
 
@@ -72,32 +72,34 @@ def release_region_rows(connection: Connection, region_id: int) -> None:
 
 
 def _stage_rows(
-    connection: Connection, target: Table, columns: list[Column[Any]], rows: Iterable[Mapping[str, Any]]
+    connection: Connection, target: Table, columns: list[Column[Any]], rows: Iterator[Mapping[str, Any]]
 ) -> TableClause:
     """Copy `rows` into a temporary table."""
-    encoders = {item.name: _create_encoder(connection, item) for item in columns}
+    column_names = [item.name for item in columns]
     create_statement = sql.SQL("CREATE TEMPORARY TABLE {} AS SELECT {} FROM {} WITH NO DATA").format(
         sql.Identifier(STAGING_TABLE_NAME),
-        sql.SQL(", ").join(map(sql.Identifier, encoders)),
+        sql.SQL(", ").join(map(sql.Identifier, column_names)),
         sql.Identifier(target.name),
     )
-    encoded_rows = ([encode(row[name]) for name, encode in encoders.items()] for row in rows)
     with cast(psycopg.Connection, connection.connection.driver_connection).cursor() as cursor:
         cursor.execute(create_statement)
-        while batch := list(islice(encoded_rows, COPY_BATCH_SIZE)):
+        while batch := list(islice(rows, COPY_BATCH_SIZE)):
+            encoded_columns = [
+                _encode_values(connection, item, [row[item.name] for row in batch]) for item in columns
+            ]
             with cursor.copy(f"COPY {STAGING_TABLE_NAME} FROM STDIN") as copy:
-                for values in batch:
+                for values in zip(*encoded_columns, strict=True):
                     copy.write_row(values)
         cursor.execute(f"ANALYZE {STAGING_TABLE_NAME}")
-    return table(STAGING_TABLE_NAME, *map(column, encoders))
+    return table(STAGING_TABLE_NAME, *map(column, column_names))
 
 
-def _create_encoder(connection: Connection, target_column: Column[Any]) -> Callable[[Any], Any]:
-    """Return the function that converts a Python value of `target_column` to a value for COPY."""
+def _encode_values(connection: Connection, target_column: Column[Any], values: list[Any]) -> list[Any]:
+    """Convert Python values of `target_column` to values for COPY."""
     if isinstance(target_column.type, Geometry):
-        return lambda geometry: None if geometry is None else shapely.to_wkb(geometry).hex()
+        return [None if wkb is None else wkb.hex() for wkb in shapely.to_wkb(values)]
     processor = target_column.type.dialect_impl(connection.dialect).bind_processor(connection.dialect)
-    return processor or (lambda value: value)
+    return values if processor is None else [processor(value) for value in values]
 
 
 def _release_rows(

@@ -10,8 +10,9 @@ from typing import Annotated
 
 from fastapi import Depends, Request
 from geoalchemy2.shape import to_shape
-from sqlalchemy import Connection, Engine, select
+from sqlalchemy import Connection, Engine, func, select
 
+from cairnbook.database import AdvisoryLock
 from cairnbook.elevation.model import ElevationModel
 from cairnbook.elevation.storage import get_dem_path
 from cairnbook.osm.coverage import Coverage, CoveredRegion
@@ -29,16 +30,6 @@ class Snapshot:
     elevation: ElevationModel
 
 
-def load_snapshot(connection: Connection, data_directory: Path) -> Snapshot:
-    """Read the regions that `connection` sees, and open their DEM files."""
-    rows = connection.execute(select(Region).order_by(Region.name)).all()
-    return Snapshot(
-        version=_calculate_version(row.import_id for row in rows),
-        coverage=Coverage([CoveredRegion(row.name, to_shape(row.boundary), row.imported_at) for row in rows]),
-        elevation=ElevationModel([get_dem_path(data_directory, row.import_id) for row in rows]),
-    )
-
-
 class SnapshotStore:
     """Holds a process's snapshot, and reloads it when the data version changes. Thread-safe."""
 
@@ -54,7 +45,7 @@ class SnapshotStore:
             version = _calculate_version(connection.scalars(IMPORT_IDS_QUERY))
             with self._lock:
                 if self._snapshot is None or self._snapshot.version != version:
-                    self._snapshot = load_snapshot(connection, self._data_directory)
+                    self._snapshot = _load_snapshot(connection, self._data_directory)
                 return self._snapshot
 
 
@@ -65,6 +56,16 @@ def get_snapshot(request: Request) -> Snapshot:
 
 
 SnapshotDependency = Annotated[Snapshot, Depends(get_snapshot)]
+
+
+def _load_snapshot(connection: Connection, data_directory: Path) -> Snapshot:
+    connection.execute(select(func.pg_advisory_xact_lock_shared(AdvisoryLock.DEM_FILES.value)))
+    rows = connection.execute(select(Region).order_by(Region.name)).all()
+    return Snapshot(
+        version=_calculate_version(row.import_id for row in rows),
+        coverage=Coverage([CoveredRegion(row.name, to_shape(row.boundary), row.imported_at) for row in rows]),
+        elevation=ElevationModel([get_dem_path(data_directory, row.import_id) for row in rows]),
+    )
 
 
 def _calculate_version(import_ids: Iterable[uuid.UUID]) -> str:

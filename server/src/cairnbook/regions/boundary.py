@@ -10,32 +10,47 @@ import shapely
 from shapely.geometry.base import BaseGeometry
 
 from cairnbook.bounding_box import BoundingBox
+from cairnbook.errors import OperatorError
 from cairnbook.osm.extract import ANY_VALUE, OsmExtract
 
 # An administrative area is the extract's outline if its envelope and the extract's box overlap this much.
-MIN_OUTLINE_OVERLAP_RATIO = 0.8
+MIN_OUTLINE_OVERLAP_RATIO = 0.95
 # Gives the extent of a single node or a straight way an area.
 EXTENT_PADDING_DEGREES = 0.001
+MAX_LONGITUDE_SPAN_DEGREES = 180
 
 
-def find_boundary(extract: OsmExtract) -> BaseGeometry | None:
-    """Return the administrative area that `extract` was cut to, else its box, or None if it is empty."""
-    if next(extract.read_node_positions(), None) is None:
-        return None
-    bounds = (
-        extract.read_header_bounds()
-        or _calculate_extent(way.geometry.bounds for way in extract.read_ways({"highway": ANY_VALUE}))
-        or _calculate_extent((lon, lat, lon, lat) for lon, lat in extract.read_node_positions())
-    )
-    if bounds is None:
-        return None
-    box = shapely.box(*bounds)
+def find_boundary(extract: OsmExtract) -> BaseGeometry:
+    """Return the administrative area that `extract` was cut to, or else its box."""
+    box = shapely.box(*_find_bounds(extract))
     outlines = [
         area.geometry
         for area in extract.read_areas({"boundary": {"administrative"}})
         if _calculate_overlap_ratio(area.geometry.envelope, box) >= MIN_OUTLINE_OVERLAP_RATIO
     ]
     return shapely.union_all(outlines).intersection(box) if outlines else box
+
+
+def get_supported_bounds(boundary: BaseGeometry) -> BoundingBox:
+    """Return the envelope of `boundary`, unless the region crosses the antimeridian."""
+    bounds = BoundingBox(*boundary.bounds)
+    if bounds.east - bounds.west > MAX_LONGITUDE_SPAN_DEGREES:
+        raise OperatorError(
+            f"The region spans over {MAX_LONGITUDE_SPAN_DEGREES}° of longitude or crosses the antimeridian: "
+            "cut it with `osmium extract --set-bounds` and import each part."
+        )
+    return bounds
+
+
+def _find_bounds(extract: OsmExtract) -> BoundingBox:
+    bounds = (
+        extract.read_header_bounds()
+        or _calculate_extent(way.geometry.bounds for way in extract.read_ways({"highway": ANY_VALUE}))
+        or _calculate_extent((lon, lat, lon, lat) for lon, lat in extract.read_node_positions())
+    )
+    if bounds is None or not bounds.is_valid():
+        raise OperatorError("The OSM file has no valid extent: cut it with `osmium extract --set-bounds`.")
+    return bounds
 
 
 def _calculate_extent(boxes: Iterable[tuple[float, float, float, float]]) -> BoundingBox | None:

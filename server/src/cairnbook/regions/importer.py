@@ -1,5 +1,6 @@
 """Imports and deletes regions, each in one transaction, so that the API serves the old data until commit."""
 
+import re
 import uuid
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
@@ -14,19 +15,20 @@ from sqlalchemy import Connection, Engine, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from cairnbook.bounding_box import BoundingBox
-from cairnbook.database import open_connection
+from cairnbook.database import AdvisoryLock, open_connection
 from cairnbook.elevation.conversion import convert_dem
+from cairnbook.elevation.model import ElevationModel
 from cairnbook.elevation.storage import delete_dem_files, get_dem_path
 from cairnbook.errors import OperatorError
 from cairnbook.osm.context import ImportContext
 from cairnbook.osm.extract import create_empty_extract, open_extract
 from cairnbook.osm.models import Region
 from cairnbook.osm.rows import release_region_rows
-from cairnbook.osm.snapshot import load_snapshot
-from cairnbook.regions.boundary import find_boundary
+from cairnbook.regions.boundary import find_boundary, get_supported_bounds
 from cairnbook.regions.steps import IMPORT_STEPS
 
-IMPORT_ADVISORY_LOCK_KEY = 1
+REGION_NAME_PATTERN = re.compile(r"\w.{0,99}")
+IMPORT_WORK_MEM = "128MB"
 
 
 @dataclass(frozen=True)
@@ -44,6 +46,10 @@ def import_region(
 ) -> None:
     """Create or replace the region `name`. A failure leaves the database and the DEM files unchanged."""
     progress = progress or Progress(disable=True)
+    if not REGION_NAME_PATTERN.fullmatch(name):
+        raise OperatorError(
+            "NAME must start with a letter or digit, and be one line of at most 100 characters."
+        )
     import_id = uuid.uuid4()
     with (
         _connect_exclusively(engine) as connection,
@@ -51,20 +57,18 @@ def import_region(
         open_extract(sources.osm_path, work_directory) as extract,
     ):
         boundary = sources.boundary or find_boundary(extract)
-        if boundary is None:
-            raise OperatorError(f"{sources.osm_path} holds no OSM nodes.")
-        bounds = BoundingBox(*boundary.bounds)
+        bounds = get_supported_bounds(boundary)
         replaced_import_ids = connection.scalars(select(Region.import_id).where(Region.name == name)).all()
         try:
             convert_dem(sources.dem_paths, bounds, get_dem_path(data_directory, import_id), progress)
             region_id = _save_region(connection, name, boundary, import_id, sources.is_downloaded)
-            elevation = load_snapshot(connection, data_directory).elevation
+            elevation = _open_elevation_model(connection, data_directory)
             _run_steps(ImportContext(connection, region_id, bounds, extract, elevation, progress))
         except BaseException:
             delete_dem_files(data_directory, [import_id])
             raise
         # Outside the try block: a commit that raises may still have succeeded, and then needs its DEM.
-        connection.commit()
+        _commit_regions(connection)
     delete_dem_files(data_directory, replaced_import_ids)
 
 
@@ -76,12 +80,19 @@ def delete_region(engine: Engine, data_directory: Path, name: str, progress: Pro
         if region is None:
             raise OperatorError(f"No region is named {name!r}: see `cairnbook list-regions`.")
         bounds = BoundingBox(*to_shape(region.boundary).bounds)
-        elevation = load_snapshot(connection, data_directory).elevation
+        elevation = _open_elevation_model(connection, data_directory)
         _run_steps(ImportContext(connection, region.id, bounds, create_empty_extract(), elevation, progress))
         # Steps that derive rows from the elevation model have created some where another region overlaps.
         release_region_rows(connection, region.id)
-        connection.commit()
+        _commit_regions(connection)
     delete_dem_files(data_directory, [region.import_id])
+
+
+def find_regions_without_dem(engine: Engine, data_directory: Path) -> list[str]:
+    """Return the names of the regions whose DEM file is not under `data_directory`."""
+    with open_connection(engine) as connection:
+        regions = connection.execute(select(Region.name, Region.import_id).order_by(Region.name))
+        return [name for name, import_id in regions if not get_dem_path(data_directory, import_id).exists()]
 
 
 @contextmanager
@@ -96,8 +107,22 @@ def create_work_directory(data_directory: Path) -> Iterator[Path]:
 def _connect_exclusively(engine: Engine) -> Iterator[Connection]:
     """Yield a connection whose transaction waits for, and then excludes, all other imports."""
     with open_connection(engine) as connection:
-        connection.execute(select(func.pg_advisory_xact_lock(IMPORT_ADVISORY_LOCK_KEY)))
+        connection.execute(select(func.pg_advisory_xact_lock(AdvisoryLock.REGION_IMPORT.value)))
+        connection.execute(select(func.set_config("work_mem", IMPORT_WORK_MEM, True)))
         yield connection
+
+
+def _commit_regions(connection: Connection) -> None:
+    """Commit once no process is between reading the old regions and opening their DEM files."""
+    connection.execute(select(func.pg_advisory_xact_lock(AdvisoryLock.DEM_FILES.value)))
+    connection.commit()
+
+
+def _open_elevation_model(connection: Connection, data_directory: Path) -> ElevationModel:
+    """Skip lost DEM files: importing or deleting their regions, one at a time, is the repair."""
+    import_ids = connection.scalars(select(Region.import_id).order_by(Region.name))
+    dem_paths = [get_dem_path(data_directory, import_id) for import_id in import_ids]
+    return ElevationModel([path for path in dem_paths if path.exists()])
 
 
 def _save_region(
