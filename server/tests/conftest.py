@@ -3,11 +3,11 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import delete
 
-from cairnbook.config import Settings
 from cairnbook.database import Base, create_database_engine
 from cairnbook.main import create_app
 from dev.databases import create_temporary_database
 from dev.providers import create_dev_providers
+from dev.settings import create_dev_settings
 
 hypothesis.settings.register_profile("seeded", derandomize=True, max_examples=50, deadline=None)
 hypothesis.settings.load_profile("seeded")
@@ -32,7 +32,7 @@ def engine(database_url):
 
 @pytest.fixture
 def settings(engine, database_url, tmp_path):
-    return Settings(database_url=database_url, data_directory=tmp_path / "data")
+    return create_dev_settings(database_url, tmp_path / "data")
 
 
 @pytest.fixture

@@ -21,6 +21,29 @@ class BoundingBox(NamedTuple):
         """Return whether the edges are in range and enclose an area."""
         return -180 <= self.west < self.east <= 180 and -90 <= self.south < self.north <= 90
 
+    def contains_point(self, lon: float, lat: float) -> bool:
+        """Return whether the position lies inside or on an edge."""
+        return self.west <= lon <= self.east and self.south <= lat <= self.north
+
+    def overlaps(self, other: "BoundingBox") -> bool:
+        """Return whether the boxes share an area; a common edge does not count."""
+        return self.clip(other).is_valid()
+
+    def clip(self, other: "BoundingBox") -> "BoundingBox":
+        """Return the intersection with `other`, which is invalid unless the boxes overlap."""
+        return BoundingBox(
+            max(self.west, other.west),
+            max(self.south, other.south),
+            min(self.east, other.east),
+            min(self.north, other.north),
+        )
+
+    def expand(self, degrees: float) -> "BoundingBox":
+        """Return the box with a margin of `degrees` on each side."""
+        return BoundingBox(
+            self.west - degrees, self.south - degrees, self.east + degrees, self.north + degrees
+        )
+
 
 async def parse_bbox(
     bbox: Annotated[

@@ -5,7 +5,6 @@ from pathlib import Path
 from typing import Annotated
 
 import typer
-import uvicorn
 from rich.progress import BarColumn, Progress, TaskProgressColumn, TextColumn, TimeElapsedColumn
 
 from cairnbook.config import load_settings
@@ -13,6 +12,8 @@ from cairnbook.database import check_database, create_database_engine, migrate_d
 from cairnbook.errors import OperatorError
 from cairnbook.main import create_app, create_providers
 from cairnbook.regions.importer import RegionSources, import_region
+from cairnbook.serving import run_server
+from cairnbook.zones.importer import import_official_zones
 
 cli = typer.Typer(help="Run and manage a Cairnbook server.", no_args_is_help=True, add_completion=False)
 
@@ -30,7 +31,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     settings = load_settings()
     app = create_app(settings, create_providers(settings))
     check_database(app.state.engine)
-    uvicorn.run(app, host=host, port=port, access_log=False)
+    run_server(app, host, port)
 
 
 @cli.command("import-region")
@@ -44,6 +45,14 @@ def run_region_import(
     with open_checked_engine(settings.database_url) as engine, _create_progress() as progress:
         import_region(engine, settings.data_directory, name, RegionSources(osm, dem), progress)
     typer.echo(f"Imported {name}.")
+
+
+@cli.command("import-zones")
+def run_zone_import(file: Path) -> None:
+    """Import Swiss wildlife rest zones from the federal bulk download, converted to GeoJSON."""
+    with open_checked_engine(load_settings().database_url) as engine:
+        zone_count = import_official_zones(engine, file)
+    typer.echo(f"Imported {zone_count} zones from {file.name}.")
 
 
 def _create_progress() -> Progress:

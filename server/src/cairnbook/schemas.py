@@ -22,6 +22,13 @@ class LatLon(ApiModel):
     lon: float = Field(ge=-180, le=180)
 
 
+class Credit(ApiModel):
+    """The attribution that a source's licence requires beside its data, and the link for it."""
+
+    text: str
+    url: str
+
+
 class DataSource(StrEnum):
     """Origin of a zone or POI."""
 

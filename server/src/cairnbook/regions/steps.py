@@ -7,9 +7,13 @@ steps on an empty extract.
 from collections.abc import Callable
 
 from cairnbook.osm.context import ImportContext
+from cairnbook.pois.importer import import_pois
 from cairnbook.routing.importer import import_routing_graph
+from cairnbook.zones.importer import import_osm_zones
 
 IMPORT_STEPS: list[tuple[str, Callable[[ImportContext], None]]] = [
     # Each item is (progress label, function).
     ("Routing graph", import_routing_graph),
+    ("POIs", import_pois),
+    ("Zones", import_osm_zones),
 ]

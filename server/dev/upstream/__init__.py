@@ -1,0 +1,1 @@
+"""Stand-ins for the upstream clients. None of them uses the network."""

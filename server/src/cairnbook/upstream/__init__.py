@@ -1,0 +1,1 @@
+"""HTTP plumbing and the grid cell cache that the upstream clients share."""

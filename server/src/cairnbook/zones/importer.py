@@ -1,0 +1,49 @@
+"""Imports the zones of an OSM extract and of the Swiss bulk file."""
+
+from pathlib import Path
+
+from geoalchemy2.shape import from_shape
+from sqlalchemy import Engine, delete, insert, or_
+
+from cairnbook.osm.context import ImportContext
+from cairnbook.osm.rows import replace_region_rows
+from cairnbook.upstream.tag_filters import create_tag_selector
+from cairnbook.zones.building import get_zone_geometry, get_zone_key
+from cairnbook.zones.models import OfficialZone, OsmZone
+from cairnbook.zones.osm_tags import ZONE_FILTERS, convert_osm_area
+from cairnbook.zones.repository import dump_attributes
+from cairnbook.zones.swiss.bulk_file import read_bulk_file
+
+
+def import_osm_zones(context: ImportContext) -> None:
+    """Replace the region's zones."""
+    rows = (
+        {"id": zone.id, "geometry": get_zone_geometry(zone), "attributes": dump_attributes(zone)}
+        for area in context.extract.read_areas(create_tag_selector(ZONE_FILTERS))
+        if (zone := convert_osm_area(area.osm_id, area.tags, area.geometry))
+    )
+    replace_region_rows(context, OsmZone, rows)
+
+
+def import_official_zones(engine: Engine, path: Path) -> int:
+    """Import a bulk file of wildlife rest zones in one transaction, and return the zone count.
+
+    It replaces the zones of an earlier file of the same name, and earlier versions of its own zones.
+    """
+    zones = read_bulk_file(path)
+    rows = [
+        {
+            "id": zone.id,
+            "geometry": from_shape(get_zone_geometry(zone), srid=4326),
+            "attributes": dump_attributes(zone),
+            "zone_key": get_zone_key(zone),
+            "file_name": path.name,
+        }
+        for zone in zones
+    ]
+    zone_keys = {get_zone_key(zone) for zone in zones}
+    is_replaced = or_(OfficialZone.file_name == path.name, OfficialZone.zone_key.in_(zone_keys))
+    with engine.begin() as connection:
+        connection.execute(delete(OfficialZone).where(is_replaced))
+        connection.execute(insert(OfficialZone), rows)
+    return len(zones)
