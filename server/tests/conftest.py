@@ -7,6 +7,7 @@ from cairnbook.database import Base, create_database_engine
 from cairnbook.main import create_app
 from dev.databases import create_temporary_database
 from dev.providers import create_dev_providers
+from dev.sample_region.importer import import_sample_region
 from dev.settings import create_dev_settings
 
 hypothesis.settings.register_profile("seeded", derandomize=True, max_examples=50, deadline=None)
@@ -52,3 +53,20 @@ def import_steps(monkeypatch):
     steps = []
     monkeypatch.setattr("cairnbook.regions.importer.IMPORT_STEPS", steps)
     return steps
+
+
+@pytest.fixture(scope="session")
+def sample_settings(tmp_path_factory):
+    """Settings of a second database that holds the sample region. Tests must not change its regions."""
+    with create_temporary_database() as url:
+        settings = create_dev_settings(url, tmp_path_factory.mktemp("sample-data"))
+        engine = create_database_engine(url)
+        import_sample_region(engine, settings.data_directory)
+        engine.dispose()
+        yield settings
+
+
+@pytest.fixture(scope="session")
+def sample_client(sample_settings):
+    with TestClient(create_app(sample_settings, create_dev_providers(sample_settings))) as client:
+        yield client

@@ -1,0 +1,79 @@
+"""The dev entry, `python -m dev`: the API with the sample region and stand-ins for the upstream services."""
+
+import os
+import signal
+import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+from tempfile import TemporaryDirectory
+from types import FrameType
+from typing import Annotated
+
+import typer
+import uvicorn
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from cairnbook.config import Settings
+from cairnbook.errors import OperatorError
+from cairnbook.main import create_app
+from dev.databases import create_temporary_database, get_database_url, prepare_database
+from dev.providers import create_dev_providers
+from dev.sample_region.importer import import_sample_region
+
+DEFAULT_DATA_DIRECTORY = Path(__file__).parents[1] / ".data"
+EXIT_SIGNALS = (signal.SIGINT, signal.SIGTERM)
+
+
+def serve_dev_api(
+    port: int = 8000,
+    host: Annotated[str, typer.Option(help="0.0.0.0 lets a phone on the LAN connect.")] = "127.0.0.1",
+    temporary: Annotated[
+        bool,
+        typer.Option("--temporary", help="Use a database and a data directory that are removed at exit."),
+    ] = False,
+) -> None:
+    """Prepare the database and serve the API."""
+    for signal_number in EXIT_SIGNALS:
+        signal.signal(signal_number, _exit_on_signal)
+    with _prepare_storage(is_temporary=temporary) as settings:
+        uvicorn.run(create_dev_app(settings), host=host, port=port, access_log=False)
+
+
+def create_dev_app(settings: Settings) -> FastAPI:
+    """Create the API with stand-ins, and import the sample region unless the database has a region."""
+    app = create_app(settings, create_dev_providers(settings))
+    # The browser preview has another origin than the API. The phone app needs no CORS.
+    app.add_middleware(
+        CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"], expose_headers=["*"]
+    )
+    if not app.state.snapshot_store.get_snapshot().coverage.regions:
+        typer.echo("Importing the sample region.")
+        import_sample_region(app.state.engine, settings.data_directory)
+    return app
+
+
+@contextmanager
+def _prepare_storage(*, is_temporary: bool) -> Iterator[Settings]:
+    if is_temporary:
+        with create_temporary_database() as url, TemporaryDirectory(prefix="cairnbook-") as directory:
+            yield Settings(database_url=url, data_directory=Path(directory))
+    else:
+        prepare_database(get_database_url())
+        data_directory = Path(os.environ.get("DATA_DIRECTORY", DEFAULT_DATA_DIRECTORY))
+        yield Settings(database_url=get_database_url(), data_directory=data_directory)
+
+
+def _exit_on_signal(_signal_number: int, _frame: FrameType | None) -> None:
+    """Unwind the stack, so that temporary storage is removed. A repeated signal cannot interrupt that."""
+    for signal_number in EXIT_SIGNALS:
+        signal.signal(signal_number, signal.SIG_IGN)
+    sys.exit()
+
+
+if __name__ == "__main__":
+    try:
+        typer.run(serve_dev_api)
+    except OperatorError as error:
+        sys.exit(str(error))
