@@ -18,9 +18,11 @@ from fastapi.middleware.cors import CORSMiddleware
 from cairnbook.config import Settings
 from cairnbook.errors import OperatorError
 from cairnbook.main import create_app
+from cairnbook.regions.importer import find_regions_without_dem
 from dev.databases import create_temporary_database, get_database_url, prepare_database
 from dev.providers import create_dev_providers
 from dev.sample_region.importer import import_sample_region
+from dev.sample_region.places import SAMPLE_REGION
 
 DEFAULT_DATA_DIRECTORY = Path(__file__).parents[1] / ".data"
 EXIT_SIGNALS = (signal.SIGINT, signal.SIGTERM)
@@ -48,7 +50,9 @@ def create_dev_app(settings: Settings) -> FastAPI:
     app.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"], expose_headers=["*"]
     )
-    if not app.state.snapshot_store.get_snapshot().coverage.regions:
+    # A new clone may meet the database of an earlier one, whose DEM file it does not have.
+    is_dem_missing = SAMPLE_REGION.name in find_regions_without_dem(app.state.engine, settings.data_directory)
+    if is_dem_missing or not app.state.snapshot_store.get_snapshot().coverage.regions:
         typer.echo("Importing the sample region.")
         import_sample_region(app.state.engine, settings.data_directory)
     return app
