@@ -11,7 +11,6 @@ from types import FrameType
 from typing import Annotated
 
 import typer
-import uvicorn
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
@@ -19,10 +18,12 @@ from cairnbook.config import Settings
 from cairnbook.errors import OperatorError
 from cairnbook.main import create_app
 from cairnbook.regions.importer import find_regions_without_dem
+from cairnbook.serving import run_server
 from dev.databases import create_temporary_database, get_database_url, prepare_database
 from dev.providers import create_dev_providers
 from dev.sample_region.importer import import_sample_region
 from dev.sample_region.places import SAMPLE_REGION
+from dev.settings import create_dev_settings
 
 DEFAULT_DATA_DIRECTORY = Path(__file__).parents[1] / ".data"
 EXIT_SIGNALS = (signal.SIGINT, signal.SIGTERM)
@@ -40,7 +41,7 @@ def serve_dev_api(
     for signal_number in EXIT_SIGNALS:
         signal.signal(signal_number, _exit_on_signal)
     with _prepare_storage(is_temporary=temporary) as settings:
-        uvicorn.run(create_dev_app(settings), host=host, port=port, access_log=False)
+        run_server(create_dev_app(settings), host, port)
 
 
 def create_dev_app(settings: Settings) -> FastAPI:
@@ -62,11 +63,11 @@ def create_dev_app(settings: Settings) -> FastAPI:
 def _prepare_storage(*, is_temporary: bool) -> Iterator[Settings]:
     if is_temporary:
         with create_temporary_database() as url, TemporaryDirectory(prefix="cairnbook-") as directory:
-            yield Settings(database_url=url, data_directory=Path(directory))
+            yield create_dev_settings(url, Path(directory))
     else:
         prepare_database(get_database_url())
         data_directory = Path(os.environ.get("DATA_DIRECTORY", DEFAULT_DATA_DIRECTORY))
-        yield Settings(database_url=get_database_url(), data_directory=data_directory)
+        yield create_dev_settings(get_database_url(), data_directory)
 
 
 def _exit_on_signal(_signal_number: int, _frame: FrameType | None) -> None:
