@@ -1,12 +1,11 @@
 """Fixed-point coordinates, distances and the grid of graph tiles."""
 
 import math
-from typing import NamedTuple
 
 import numpy as np
 from numpy.typing import ArrayLike
 
-from cairnbook.bounding_box import BoundingBox
+from cairnbook.mercator import WORLD_SIZE_M, project_positions
 from cairnbook.routing.arrays import FloatArray, IntArray
 
 EARTH_RADIUS_M = 6_371_008.8
@@ -14,13 +13,6 @@ METRES_PER_DEGREE = math.radians(EARTH_RADIUS_M)
 UNITS_PER_DEGREE = 10_000_000  # OpenStreetMap's own precision
 GRAPH_ZOOM = 13
 TILES_PER_AXIS = 1 << GRAPH_ZOOM
-
-
-class TileId(NamedTuple):
-    """A Web Mercator tile at GRAPH_ZOOM."""
-
-    x: int
-    y: int
 
 
 def calculate_distances_m(
@@ -48,21 +40,5 @@ def pack_coordinates(lats: IntArray, lons: IntArray) -> IntArray:
 
 def project_to_grid(lats: ArrayLike, lons: ArrayLike) -> tuple[FloatArray, FloatArray]:
     """Return the fractional tile x and y of positions in degrees."""
-    xs = (np.asarray(lons) / 360 + 0.5) * TILES_PER_AXIS
-    ys = (0.5 - np.arcsinh(np.tan(np.radians(lats))) / math.tau) * TILES_PER_AXIS
-    return xs, ys
-
-
-def calculate_tile_size_m(lat: float) -> float:
-    """Return the side length of the graph tiles at `lat`."""
-    return 360 * METRES_PER_DEGREE * math.cos(math.radians(lat)) / TILES_PER_AXIS
-
-
-def calculate_tile_bounds(tile_id: TileId, margin: float) -> BoundingBox:
-    """Return the bounds of `tile_id`, extended by `margin` tile sizes on each side."""
-    west, east = (360 * (x / TILES_PER_AXIS - 0.5) for x in (tile_id.x - margin, tile_id.x + 1 + margin))
-    north, south = (
-        math.degrees(math.atan(math.sinh(math.tau * (0.5 - y / TILES_PER_AXIS))))
-        for y in (tile_id.y - margin, tile_id.y + 1 + margin)
-    )
-    return BoundingBox(west, south, east, north)
+    xs, ys = project_positions(lons, lats)
+    return (0.5 + xs / WORLD_SIZE_M) * TILES_PER_AXIS, (0.5 - ys / WORLD_SIZE_M) * TILES_PER_AXIS

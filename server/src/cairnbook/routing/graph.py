@@ -51,13 +51,17 @@ class Graph(EdgeList):
         wests, souths, easts, norths = self._edge_bounds
         return (wests <= east) & (easts >= west) & (souths <= north) & (norths >= south)
 
+    def accumulate_point_distances_m(self, points: IntArray | slice) -> FloatArray:
+        """Return the distance of each of `points` from the first one, along the line through them."""
+        return accumulate_distances_m(
+            self.point_lats[points] / UNITS_PER_DEGREE, self.point_lons[points] / UNITS_PER_DEGREE
+        )
+
     def calculate_point_fractions(self, edge: int) -> FloatArray:
         """Return for each point of `edge` the fraction of the edge's length that precedes it."""
         first_point = self.edge_first_points[edge]
         points = slice(first_point, first_point + self.edge_point_counts[edge])
-        distances_m = accumulate_distances_m(
-            self.point_lats[points] / UNITS_PER_DEGREE, self.point_lons[points] / UNITS_PER_DEGREE
-        )
+        distances_m = self.accumulate_point_distances_m(points)
         return distances_m / float(distances_m[-1])
 
     def get_components(self, max_grade: int) -> IntArray:

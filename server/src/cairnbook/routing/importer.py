@@ -28,9 +28,14 @@ def import_routing_graph(context: ImportContext) -> None:
         rebuild_graph_tile(context, tile_id)
 
 
-def _read_way_rows(extract: OsmExtract) -> Iterator[dict[str, Any]]:
+def read_marked_way_ids(extract: OsmExtract) -> set[int]:
+    """Return the ids of the ways that belong to a hiking route relation."""
     relations = extract.read_relations(HIKING_ROUTE_SELECTOR)
-    marked_way_ids = {way_id for relation in relations for way_id in relation.way_ids}
+    return {way_id for relation in relations for way_id in relation.way_ids}
+
+
+def _read_way_rows(extract: OsmExtract) -> Iterator[dict[str, Any]]:
+    marked_way_ids = read_marked_way_ids(extract)
     gates = extract.read_nodes({"barrier": way_rules.LOCKABLE_BARRIERS})
     locked_gate_ids = {gate.id for gate in gates if way_rules.is_closed_to_pedestrians(gate.tags)}
 

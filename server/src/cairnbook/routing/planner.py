@@ -1,6 +1,7 @@
 """Plans a route on a loaded graph."""
 
 from collections.abc import Sequence
+from typing import NamedTuple
 
 import numpy as np
 
@@ -22,6 +23,12 @@ MIN_ALTERNATIVE_SAVING_M = 1000
 MIN_ALTERNATIVE_SAVING_RATIO = 0.25
 
 
+class _Route(NamedTuple):
+    legs: list[Leg]
+    grade: int
+    distance_m: float
+
+
 def check_request_limits(request: RouteRequest) -> None:
     """Refuse a request that exceeds a limit even on straight lines, before any graph is loaded."""
     if len(request.waypoints) > MAX_WAYPOINT_COUNT:
@@ -37,12 +44,16 @@ def plan_route(graph: Graph, request: RouteRequest) -> RouteResponse:
         graph = restrict_graph(graph, BoundingBox(*request.bbox))
     max_grade = NUMBER_BY_GRADE[request.max_grade]
     snaps = snap_waypoints(graph, request.waypoints, max_grade)
-    legs = find_legs(graph, snaps, max_grade, is_round_trip=request.round_trip)
-    distance_m = _sum_distance_m(graph, legs)
-    _check_distance(distance_m)
-    return create_route_response(
-        graph, snaps, legs, _find_harder_alternative(graph, snaps, request, distance_m)
-    )
+
+    # The cheapest route of all usually keeps to `max_grade`, so that one search answers the request.
+    # Otherwise each route on the way down to `max_grade` is a candidate for the harder alternative.
+    harder_routes = []
+    route = _search_route(graph, snaps, HARDEST_GRADE, is_round_trip=request.round_trip)
+    while route.grade > max_grade:
+        harder_routes.append(route)
+        route = _search_route(graph, snaps, route.grade - 1, is_round_trip=request.round_trip)
+    _check_distance(route.distance_m)
+    return create_route_response(graph, snaps, route.legs, _select_harder_alternative(route, harder_routes))
 
 
 def _check_distance(distance_m: float) -> None:
@@ -51,27 +62,23 @@ def _check_distance(distance_m: float) -> None:
         raise RouteError(ErrorCode.ROUTE_TOO_LONG, message)
 
 
-def _find_harder_alternative(
-    graph: Graph, snaps: Sequence[Snap], request: RouteRequest, route_distance_m: float
-) -> HarderAlternative | None:
-    """Return the easiest route above `request.max_grade` that is much shorter than `route_distance_m`."""
-    min_saving_m = max(MIN_ALTERNATIVE_SAVING_M, MIN_ALTERNATIVE_SAVING_RATIO * route_distance_m)
-    max_grade = NUMBER_BY_GRADE[request.max_grade]
-    alternative = None
-    # Starting at the hardest grade needs one search in the usual case, where no alternative exists.
-    grade_limit = HARDEST_GRADE
-    while grade_limit > max_grade:
-        legs = find_legs(graph, snaps, grade_limit, is_round_trip=request.round_trip)
-        distance_m = _sum_distance_m(graph, legs)
-        grade = max(graph.edge_grades.item(traversal.edge) for leg in legs for traversal in leg)
-        if grade <= max_grade or route_distance_m - distance_m < min_saving_m:
-            break
-        alternative = HarderAlternative(grade=GRADE_BY_NUMBER[grade], distance_m=distance_m)
-        grade_limit = grade - 1
-    return alternative
-
-
-def _sum_distance_m(graph: Graph, legs: Sequence[Leg]) -> float:
-    return sum(
-        graph.edge_lengths_m.item(traversal.edge) * traversal.span for leg in legs for traversal in leg
+def _search_route(graph: Graph, snaps: Sequence[Snap], max_grade: int, *, is_round_trip: bool) -> _Route:
+    legs = find_legs(graph, snaps, max_grade, is_round_trip=is_round_trip)
+    traversals = [traversal for leg in legs for traversal in leg]
+    return _Route(
+        legs=legs,
+        grade=max(graph.edge_grades.item(traversal.edge) for traversal in traversals),
+        distance_m=sum(
+            graph.edge_lengths_m.item(traversal.edge) * traversal.span for traversal in traversals
+        ),
     )
+
+
+def _select_harder_alternative(route: _Route, harder_routes: Sequence[_Route]) -> HarderAlternative | None:
+    """Return the easiest of `harder_routes` that is much shorter than `route`."""
+    min_saving_m = max(MIN_ALTERNATIVE_SAVING_M, MIN_ALTERNATIVE_SAVING_RATIO * route.distance_m)
+    shorter_routes = [item for item in harder_routes if route.distance_m - item.distance_m >= min_saving_m]
+    if not shorter_routes:
+        return None
+    easiest_route = min(shorter_routes, key=lambda item: item.grade)
+    return HarderAlternative(grade=GRADE_BY_NUMBER[easiest_route.grade], distance_m=easiest_route.distance_m)

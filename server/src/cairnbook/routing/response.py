@@ -4,7 +4,6 @@ import math
 from collections.abc import Sequence
 
 import numpy as np
-from pydantic import TypeAdapter
 
 from cairnbook.routing.arrays import FloatArray, IntArray, find_runs
 from cairnbook.routing.geometry import UNITS_PER_DEGREE, accumulate_distances_m
@@ -17,7 +16,6 @@ from cairnbook.routing.statistics import calculate_ascent_and_descent, find_chal
 
 # A position is a fractional index into the graph's points. Rounding keeps a snap to a vertex exact.
 POSITION_DECIMALS = 3
-GEOMETRY_ADAPTER = TypeAdapter(list[RoutePoint])
 
 
 def create_route_response(
@@ -39,10 +37,9 @@ def create_route_response(
     lons = _interpolate_values(graph.point_lons, position_array).round() / UNITS_PER_DEGREE
     elevations_m = _interpolate_values(graph.point_elevations_m, position_array).round(1)
     distances_m = accumulate_distances_m(lats, lons)
-    geometry = _create_geometry(lats, lons, elevations_m)
-    ascent_m, descent_m = calculate_ascent_and_descent(point.ele for point in geometry)
+    ascent_m, descent_m = calculate_ascent_and_descent(elevations_m)
     return RouteResponse(
-        geometry=geometry,
+        geometry=_create_geometry(lats, lons, elevations_m),
         distance_m=distances_m[-1],
         ascent_m=ascent_m,
         descent_m=descent_m,
@@ -84,12 +81,10 @@ def _interpolate_values(values: IntArray | FloatArray, positions: FloatArray) ->
 
 
 def _create_geometry(lats: FloatArray, lons: FloatArray, elevations_m: FloatArray) -> list[RoutePoint]:
-    return GEOMETRY_ADAPTER.validate_python(
-        [
-            {"lat": lat, "lon": lon, "ele": None if math.isnan(elevation_m) else elevation_m}
-            for lat, lon, elevation_m in zip(lats.tolist(), lons.tolist(), elevations_m.tolist(), strict=True)
-        ]
-    )
+    return [
+        {"lat": lat, "lon": lon, "ele": None if math.isnan(elevation_m) else elevation_m}
+        for lat, lon, elevation_m in zip(lats.tolist(), lons.tolist(), elevations_m.tolist(), strict=True)
+    ]
 
 
 def _list_path_grades(graph: Graph, segment_edges: IntArray, distances_m: FloatArray) -> list[PathGrade]:

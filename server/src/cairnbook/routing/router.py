@@ -7,8 +7,9 @@ from fastapi import APIRouter, Depends, Header, Path, Request, Response
 
 from cairnbook.dependencies import EngineDependency
 from cairnbook.errors import ErrorCode, describe_errors
+from cairnbook.mercator import Tile
 from cairnbook.osm.snapshot import SnapshotDependency
-from cairnbook.routing.geometry import TILES_PER_AXIS, TileId
+from cairnbook.routing.geometry import GRAPH_ZOOM, TILES_PER_AXIS
 from cairnbook.routing.planner import check_request_limits
 from cairnbook.routing.schemas import RouteErrorBody, RouteRequest, RouteResponse
 from cairnbook.routing.service import RouteFinder
@@ -58,7 +59,7 @@ def get_graph_tile(
 ) -> Response:
     """Return a zoom 13 tile of the routing graph. Where no path exists, the tile has no edges."""
     with engine.connect() as connection:
-        data = load_tile_data(connection, TileId(x, y))
+        data = load_tile_data(connection, Tile(GRAPH_ZOOM, x, y))
     etag = f'"{hashlib.sha256(data).hexdigest()[:32]}"'
     headers = {"ETag": etag, "Cache-Control": "public, no-cache"}
     if etag in if_none_match:

@@ -4,6 +4,7 @@ from enum import StrEnum
 from typing import Self
 
 from pydantic import Field, model_validator
+from typing_extensions import TypedDict
 
 from cairnbook.bounding_box import BoundingBox
 from cairnbook.errors import ErrorBody
@@ -53,7 +54,8 @@ class RouteRequest(ApiModel):
         return [*self.waypoints, self.waypoints[0]] if self.round_trip else self.waypoints
 
 
-class RoutePoint(ApiModel):
+# A route has hundreds of points, and a model instance for each would cost more than the search.
+class RoutePoint(TypedDict):
     """A vertex of the route; `ele` is in metres above sea level, or null outside the DEM."""
 
     lat: float

@@ -13,6 +13,9 @@ from cairnbook.routing.graph import Graph
 from cairnbook.routing.snapping import Snap
 
 REUSED_EDGE_COST_FACTOR = 2
+# Few legs cost more than this per metre of straight line.
+COST_LIMIT_PER_METRE = 4.5
+COST_LIMIT_GROWTH_FACTOR = 4
 
 
 class Traversal(NamedTuple):
@@ -64,11 +67,28 @@ class _LegSearch:
         departures = self._connect_to_nodes(start, is_departure=True)
         arrivals = self._connect_to_nodes(end, is_departure=False)
         departure_costs = {node: self._calculate_cost(traversal) for node, traversal in departures.items()}
+        arrival_costs = {node: self._calculate_cost(traversal) for node, traversal in arrivals.items()}
+        nodes = self._find_nodes(departure_costs, arrival_costs, self._estimate_cost_limit(start, end))
+        return [departures[nodes[0]], *self._traverse_nodes(nodes), arrivals[nodes[-1]]]
+
+    def _find_nodes(
+        self, departure_costs: dict[int, float], arrival_costs: dict[int, float], cost_limit: float
+    ) -> list[int]:
+        """Return the cheapest path. SciPy cannot stop at a target, so a growing `cost_limit` bounds it."""
         matrix = self._graph.adjacency.create_matrix(self._costs, departure_costs)
-        node_costs, predecessors = dijkstra(matrix, indices=self._graph.node_count, return_predecessors=True)
-        last_node = min(arrivals, key=lambda node: node_costs[node] + self._calculate_cost(arrivals[node]))
-        nodes = self._trace_nodes(predecessors, last_node)
-        return [departures[nodes[0]], *self._traverse_nodes(nodes), arrivals[last_node]]
+        for limit in (cost_limit, cost_limit * COST_LIMIT_GROWTH_FACTOR, np.inf):
+            node_costs, predecessors = dijkstra(
+                matrix, indices=self._graph.node_count, return_predecessors=True, limit=limit
+            )
+            cost, last_node = min((node_costs[node] + cost, node) for node, cost in arrival_costs.items())
+            if cost < limit:
+                return self._trace_nodes(predecessors, last_node)
+        raise ValueError("No edges within max_grade connect the snaps.")
+
+    def _estimate_cost_limit(self, start: Snap, end: Snap) -> float:
+        graph, edges = self._graph, [start.edge, end.edge]
+        distance_m = graph.accumulate_point_distances_m(graph.edge_first_points[edges])[-1]
+        return COST_LIMIT_PER_METRE * float(distance_m + graph.edge_lengths_m[edges].sum())
 
     def _connect_to_nodes(self, snap: Snap, *, is_departure: bool) -> dict[int, Traversal]:
         """Map each node of the snapped edge (a loop has one) to the cheapest traversal from or to `snap`."""

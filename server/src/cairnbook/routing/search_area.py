@@ -5,7 +5,8 @@ from itertools import product
 import numpy as np
 import shapely
 
-from cairnbook.routing.geometry import TileId, calculate_tile_size_m, project_to_grid
+from cairnbook.mercator import Tile, calculate_tile_size
+from cairnbook.routing.geometry import GRAPH_ZOOM, project_to_grid
 from cairnbook.routing.schemas import RouteRequest
 
 # An area consists of square blocks of tiles, so that similar requests share one cached graph.
@@ -23,7 +24,7 @@ def select_search_area(request: RouteRequest, *, is_wide: bool) -> SearchArea:
     """Return the blocks within a margin of the straight legs. The margin grows with the longest leg."""
     lats, lons = np.array([(stop.lat, stop.lon) for stop in request.list_stops()]).T
     stops = np.column_stack(project_to_grid(lats, lons)) / TILES_PER_BLOCK_SIDE
-    block_size_m = calculate_tile_size_m(lats[0]) * TILES_PER_BLOCK_SIDE
+    block_size_m = calculate_tile_size(GRAPH_ZOOM) * np.cos(np.radians(lats[0])) * TILES_PER_BLOCK_SIDE
     longest_leg_m = np.linalg.norm(np.diff(stops, axis=0), axis=1).max() * block_size_m
     margin_m = min(max(MARGIN_PER_LEG_LENGTH * longest_leg_m, MIN_MARGIN_M), MAX_MARGIN_M)
     margin = (WIDE_MARGIN_M if is_wide else margin_m) / block_size_m
@@ -35,10 +36,10 @@ def select_search_area(request: RouteRequest, *, is_wide: bool) -> SearchArea:
     return frozenset(zip(xs[is_near].tolist(), ys[is_near].tolist(), strict=True))
 
 
-def list_area_tiles(area: SearchArea) -> list[TileId]:
+def list_area_tiles(area: SearchArea) -> list[Tile]:
     """Return the tiles of all blocks of `area`."""
     return [
-        TileId(x * TILES_PER_BLOCK_SIDE + column, y * TILES_PER_BLOCK_SIDE + row)
+        Tile(GRAPH_ZOOM, x * TILES_PER_BLOCK_SIDE + column, y * TILES_PER_BLOCK_SIDE + row)
         for x, y in area
         for column, row in product(range(TILES_PER_BLOCK_SIDE), repeat=2)
     ]

@@ -1,7 +1,6 @@
 """Ascent, descent and challenging segments of a route. The app's equivalents share their test vectors."""
 
 import math
-from collections.abc import Iterable
 
 import numpy as np
 
@@ -14,9 +13,9 @@ MIN_CHALLENGE_LENGTH_M = 50
 STEEP_GRADIENT = math.tan(math.radians(30))
 
 
-def calculate_ascent_and_descent(elevations_m: Iterable[float | None]) -> tuple[float | None, float | None]:
-    """Sum the elevation changes that reach the hysteresis; both sums are None without any elevation."""
-    known_elevations_m = [elevation_m for elevation_m in elevations_m if elevation_m is not None]
+def calculate_ascent_and_descent(elevations_m: FloatArray) -> tuple[float | None, float | None]:
+    """Sum the elevation changes that reach the hysteresis; both sums are None if all elevations are NaN."""
+    known_elevations_m = elevations_m[~np.isnan(elevations_m)].tolist()
     if not known_elevations_m:
         return None, None
     ascent_m = descent_m = 0.0

@@ -4,15 +4,16 @@ from collections.abc import Sequence
 
 import numpy as np
 
+from cairnbook.mercator import Tile
 from cairnbook.routing.arrays import BoolArray, FloatArray
-from cairnbook.routing.geometry import UNITS_PER_DEGREE, TileId, project_to_grid
+from cairnbook.routing.geometry import UNITS_PER_DEGREE, project_to_grid
 from cairnbook.routing.grades import ASSUMED_GRADE
 from cairnbook.routing.graph_tile import GraphTile
 from cairnbook.routing.way_network import Way, WayNetwork
 from cairnbook.routing.way_rules import calculate_segment_costs
 
 
-def match_tile_segments(tile_id: TileId, network: WayNetwork) -> BoolArray:
+def match_tile_segments(tile_id: Tile, network: WayNetwork) -> BoolArray:
     """Return for each segment whether it belongs to `tile_id`, which its midpoint decides."""
     lats, lons = (
         (values[network.segment_starts] + values[network.segment_ends]) / (2 * UNITS_PER_DEGREE)

@@ -8,9 +8,10 @@ from sqlalchemy import Connection, func, select
 
 from cairnbook.bounding_box import BoundingBox
 from cairnbook.elevation.conversion import CLIP_MARGIN_DEGREES
+from cairnbook.mercator import Tile
 from cairnbook.osm.context import ImportContext
 from cairnbook.routing.elevation_profile import SpotHeight, calculate_vertex_elevations
-from cairnbook.routing.geometry import UNITS_PER_DEGREE, TileId, calculate_tile_bounds, project_to_grid
+from cairnbook.routing.geometry import GRAPH_ZOOM, UNITS_PER_DEGREE, project_to_grid
 from cairnbook.routing.grades import ASSUMED_GRADE
 from cairnbook.routing.graph_tile import GraphTile
 from cairnbook.routing.models import GraphTileRow, SpotHeightRow, WalkableWayRow
@@ -24,26 +25,26 @@ CONTEXT_MARGIN = 0.2
 BOUNDS_BATCH_SIZE = 50_000
 
 
-def list_region_tiles(context: ImportContext) -> set[TileId]:
+def list_region_tiles(context: ImportContext) -> set[Tile]:
     """Return the tiles that are built from any of the region's stored ways."""
     geometry = WalkableWayRow.geometry
     query = select(
         func.ST_XMin(geometry), func.ST_YMin(geometry), func.ST_XMax(geometry), func.ST_YMax(geometry)
     )
     query = query.where(WalkableWayRow.region_ids.contains([context.region_id]))
-    tile_ids: set[TileId] = set()
+    tile_ids: set[Tile] = set()
     for rows in context.connection.execute(query.execution_options(yield_per=BOUNDS_BATCH_SIZE)).partitions():
         wests, souths, easts, norths = zip(*rows, strict=True)
         minimums = np.floor(np.subtract(project_to_grid(norths, wests), CONTEXT_MARGIN)).astype(int)
         maximums = np.floor(np.add(project_to_grid(souths, easts), CONTEXT_MARGIN)).astype(int)
         for min_x, min_y, max_x, max_y in set(zip(*minimums.tolist(), *maximums.tolist(), strict=True)):
             tile_ids.update(
-                TileId(x, y) for x, y in product(range(min_x, max_x + 1), range(min_y, max_y + 1))
+                Tile(GRAPH_ZOOM, x, y) for x, y in product(range(min_x, max_x + 1), range(min_y, max_y + 1))
             )
     return tile_ids
 
 
-def list_tiles_under_dem(context: ImportContext) -> set[TileId]:
+def list_tiles_under_dem(context: ImportContext) -> set[Tile]:
     """Return the stored tiles, of any region, whose elevations this region's DEM may change."""
     west, south, east, north = context.bounds
     margin = CLIP_MARGIN_DEGREES
@@ -52,16 +53,16 @@ def list_tiles_under_dem(context: ImportContext) -> set[TileId]:
         GraphTileRow.x.between(int(xs[0] - CONTEXT_MARGIN), int(xs[1] + CONTEXT_MARGIN)),
         GraphTileRow.y.between(int(ys[0] - CONTEXT_MARGIN), int(ys[1] + CONTEXT_MARGIN)),
     )
-    return {TileId(x, y) for x, y in context.connection.execute(query)}
+    return {Tile(GRAPH_ZOOM, x, y) for x, y in context.connection.execute(query)}
 
 
-def rebuild_graph_tile(context: ImportContext, tile_id: TileId) -> None:
+def rebuild_graph_tile(context: ImportContext, tile_id: Tile) -> None:
     """Store the tile as the ways of all regions define it, or delete it if it has no edge."""
     replace_graph_tile(context.connection, tile_id, _build_from_stored_ways(context, tile_id))
 
 
-def _build_from_stored_ways(context: ImportContext, tile_id: TileId) -> GraphTile | None:
-    bounds = calculate_tile_bounds(tile_id, CONTEXT_MARGIN)
+def _build_from_stored_ways(context: ImportContext, tile_id: Tile) -> GraphTile | None:
+    bounds = tile_id.calculate_bounds(CONTEXT_MARGIN)
     ways = _load_ways(context.connection, bounds)
     if not ways:
         return None

@@ -5,12 +5,12 @@ from collections.abc import Sequence
 from sqlalchemy import Connection, Integer, delete, func, insert, literal, select, tuple_
 from sqlalchemy.dialects.postgresql import ARRAY
 
-from cairnbook.routing.geometry import TileId
+from cairnbook.mercator import Tile
 from cairnbook.routing.graph_tile import EMPTY_TILE_DATA, GraphTile, decode_graph_tile, encode_graph_tile
 from cairnbook.routing.models import GraphTileRow
 
 
-def replace_graph_tile(connection: Connection, tile_id: TileId, tile: GraphTile | None) -> None:
+def replace_graph_tile(connection: Connection, tile_id: Tile, tile: GraphTile | None) -> None:
     """Store `tile` as `tile_id`; None deletes the stored tile."""
     connection.execute(delete(GraphTileRow).filter_by(x=tile_id.x, y=tile_id.y))
     if tile is not None:
@@ -19,12 +19,12 @@ def replace_graph_tile(connection: Connection, tile_id: TileId, tile: GraphTile 
         )
 
 
-def load_tile_data(connection: Connection, tile_id: TileId) -> bytes:
+def load_tile_data(connection: Connection, tile_id: Tile) -> bytes:
     """Return the encoded tile, which has no edges where nothing is stored."""
     return connection.scalar(select(GraphTileRow.data).filter_by(x=tile_id.x, y=tile_id.y)) or EMPTY_TILE_DATA
 
 
-def load_graph_tiles(connection: Connection, tile_ids: Sequence[TileId]) -> list[GraphTile]:
+def load_graph_tiles(connection: Connection, tile_ids: Sequence[Tile]) -> list[GraphTile]:
     """Return the stored tiles among `tile_ids`. One statement reads them, so they are of one data version."""
     xs = literal([tile_id.x for tile_id in tile_ids], ARRAY(Integer))
     ys = literal([tile_id.y for tile_id in tile_ids], ARRAY(Integer))
