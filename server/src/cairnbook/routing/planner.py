@@ -23,7 +23,9 @@ MIN_ALTERNATIVE_SAVING_M = 1000
 MIN_ALTERNATIVE_SAVING_RATIO = 0.25
 
 
-class _Route(NamedTuple):
+class Route(NamedTuple):
+    """The result of a search. `grade` is the hardest grade on `legs`."""
+
     legs: list[Leg]
     grade: int
     distance_m: float
@@ -44,16 +46,20 @@ def plan_route(graph: Graph, request: RouteRequest) -> RouteResponse:
         graph = restrict_graph(graph, BoundingBox(*request.bbox))
     max_grade = NUMBER_BY_GRADE[request.max_grade]
     snaps = snap_waypoints(graph, request.waypoints, max_grade)
-
-    # The cheapest route of all usually keeps to `max_grade`, so that one search answers the request.
-    # Otherwise each route on the way down to `max_grade` is a candidate for the harder alternative.
-    harder_routes = []
-    route = _search_route(graph, snaps, HARDEST_GRADE, is_round_trip=request.round_trip)
-    while route.grade > max_grade:
-        harder_routes.append(route)
-        route = _search_route(graph, snaps, route.grade - 1, is_round_trip=request.round_trip)
+    *harder_routes, route = search_routes(graph, snaps, max_grade, is_round_trip=request.round_trip)
     _check_distance(route.distance_m)
     return create_route_response(graph, snaps, route.legs, _select_harder_alternative(route, harder_routes))
+
+
+def search_routes(graph: Graph, snaps: Sequence[Snap], max_grade: int, *, is_round_trip: bool) -> list[Route]:
+    """Return the cheapest route of all, and then ever easier routes until one keeps to `max_grade`.
+
+    The first route usually keeps to it, so that one search also rules out a harder alternative.
+    """
+    routes = [_search_route(graph, snaps, HARDEST_GRADE, is_round_trip=is_round_trip)]
+    while routes[-1].grade > max_grade:
+        routes.append(_search_route(graph, snaps, routes[-1].grade - 1, is_round_trip=is_round_trip))
+    return routes
 
 
 def _check_distance(distance_m: float) -> None:
@@ -62,10 +68,10 @@ def _check_distance(distance_m: float) -> None:
         raise RouteError(ErrorCode.ROUTE_TOO_LONG, message)
 
 
-def _search_route(graph: Graph, snaps: Sequence[Snap], max_grade: int, *, is_round_trip: bool) -> _Route:
+def _search_route(graph: Graph, snaps: Sequence[Snap], max_grade: int, *, is_round_trip: bool) -> Route:
     legs = find_legs(graph, snaps, max_grade, is_round_trip=is_round_trip)
     traversals = [traversal for leg in legs for traversal in leg]
-    return _Route(
+    return Route(
         legs=legs,
         grade=max(graph.edge_grades.item(traversal.edge) for traversal in traversals),
         distance_m=sum(
@@ -74,7 +80,7 @@ def _search_route(graph: Graph, snaps: Sequence[Snap], max_grade: int, *, is_rou
     )
 
 
-def _select_harder_alternative(route: _Route, harder_routes: Sequence[_Route]) -> HarderAlternative | None:
+def _select_harder_alternative(route: Route, harder_routes: Sequence[Route]) -> HarderAlternative | None:
     """Return the easiest of `harder_routes` that is much shorter than `route`."""
     min_saving_m = max(MIN_ALTERNATIVE_SAVING_M, MIN_ALTERNATIVE_SAVING_RATIO * route.distance_m)
     shorter_routes = [item for item in harder_routes if route.distance_m - item.distance_m >= min_saving_m]

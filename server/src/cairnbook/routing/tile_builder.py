@@ -1,19 +1,44 @@
-"""Splits a way network into the edges of one graph tile."""
+"""Splits ways into the edges of one graph tile."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 
 import numpy as np
 
 from cairnbook.mercator import Tile
 from cairnbook.routing.arrays import BoolArray, FloatArray
+from cairnbook.routing.elevation_profile import SpotHeight, calculate_vertex_elevations
 from cairnbook.routing.geometry import UNITS_PER_DEGREE, project_to_grid
 from cairnbook.routing.grades import ASSUMED_GRADE
 from cairnbook.routing.graph_tile import GraphTile
-from cairnbook.routing.way_network import Way, WayNetwork
+from cairnbook.routing.way_network import Way, WayNetwork, create_way_network
 from cairnbook.routing.way_rules import calculate_segment_costs
 
 
-def match_tile_segments(tile_id: Tile, network: WayNetwork) -> BoolArray:
+def build_graph_tile(
+    tile_id: Tile,
+    ways: Sequence[Way],
+    spot_heights: Sequence[SpotHeight],
+    sample_dem: Callable[[FloatArray, FloatArray], FloatArray],
+) -> GraphTile | None:
+    """Build `tile_id` from the ways in and around it, or return None if it has no edge.
+
+    `sample_dem` takes longitudes and latitudes.
+    """
+    if not ways:
+        return None
+    network = create_way_network(ways)
+    is_in_tile = _match_tile_segments(tile_id, network)
+    if not is_in_tile.any():
+        return None
+    dem_elevations_m = sample_dem(
+        network.vertex_lons / UNITS_PER_DEGREE, network.vertex_lats / UNITS_PER_DEGREE
+    )
+    is_off_ground = np.array([way.is_off_ground for way in ways])[network.segment_ways]
+    elevations_m = calculate_vertex_elevations(network, dem_elevations_m, is_off_ground, spot_heights)
+    return _chain_segments(ways, network, elevations_m, is_in_tile)
+
+
+def _match_tile_segments(tile_id: Tile, network: WayNetwork) -> BoolArray:
     """Return for each segment whether it belongs to `tile_id`, which its midpoint decides."""
     lats, lons = (
         (values[network.segment_starts] + values[network.segment_ends]) / (2 * UNITS_PER_DEGREE)
@@ -24,7 +49,7 @@ def match_tile_segments(tile_id: Tile, network: WayNetwork) -> BoolArray:
     return is_in_tile
 
 
-def build_graph_tile(
+def _chain_segments(
     ways: Sequence[Way], network: WayNetwork, elevations_m: FloatArray, is_in_tile: BoolArray
 ) -> GraphTile:
     """Chain the segments of `is_in_tile` into edges that end at junctions, way ends and the tile's border."""

@@ -10,14 +10,13 @@ from cairnbook.bounding_box import BoundingBox
 from cairnbook.elevation.conversion import CLIP_MARGIN_DEGREES
 from cairnbook.mercator import Tile
 from cairnbook.osm.context import ImportContext
-from cairnbook.routing.elevation_profile import SpotHeight, calculate_vertex_elevations
-from cairnbook.routing.geometry import GRAPH_ZOOM, UNITS_PER_DEGREE, project_to_grid
+from cairnbook.routing.elevation_profile import SpotHeight
+from cairnbook.routing.geometry import GRAPH_ZOOM, project_to_grid
 from cairnbook.routing.grades import ASSUMED_GRADE
-from cairnbook.routing.graph_tile import GraphTile
 from cairnbook.routing.models import GraphTileRow, SpotHeightRow, WalkableWayRow
-from cairnbook.routing.tile_builder import build_graph_tile, match_tile_segments
+from cairnbook.routing.tile_builder import build_graph_tile
 from cairnbook.routing.tile_store import replace_graph_tile
-from cairnbook.routing.way_network import Way, create_way_network
+from cairnbook.routing.way_network import Way
 
 # A tile is built from the ways within this many tile sizes (670 m in the Alps), so that neighbouring tiles
 # agree on the junctions and on the smoothed elevations along their border.
@@ -58,27 +57,11 @@ def list_tiles_under_dem(context: ImportContext) -> set[Tile]:
 
 def rebuild_graph_tile(context: ImportContext, tile_id: Tile) -> None:
     """Store the tile as the ways of all regions define it, or delete it if it has no edge."""
-    replace_graph_tile(context.connection, tile_id, _build_from_stored_ways(context, tile_id))
-
-
-def _build_from_stored_ways(context: ImportContext, tile_id: Tile) -> GraphTile | None:
     bounds = tile_id.calculate_bounds(CONTEXT_MARGIN)
     ways = _load_ways(context.connection, bounds)
-    if not ways:
-        return None
-    network = create_way_network(ways)
-    is_in_tile = match_tile_segments(tile_id, network)
-    if not is_in_tile.any():
-        return None
-    elevations_m = calculate_vertex_elevations(
-        network,
-        context.elevation.sample(
-            network.vertex_lons / UNITS_PER_DEGREE, network.vertex_lats / UNITS_PER_DEGREE
-        ),
-        np.array([way.is_off_ground for way in ways])[network.segment_ways],
-        _load_spot_heights(context.connection, bounds),
-    )
-    return build_graph_tile(ways, network, elevations_m, is_in_tile)
+    spot_heights = _load_spot_heights(context.connection, bounds)
+    tile = build_graph_tile(tile_id, ways, spot_heights, context.elevation.sample)
+    replace_graph_tile(context.connection, tile_id, tile)
 
 
 def _load_ways(connection: Connection, bounds: BoundingBox) -> list[Way]:
