@@ -23,6 +23,8 @@ from cairnbook.reports.router import router as reports_router
 from cairnbook.reports.service import ReportService
 from cairnbook.routing.router import router as routing_router
 from cairnbook.routing.service import GraphRouteFinder, RouteFinder
+from cairnbook.tiles.router import router as tiles_router
+from cairnbook.tiles.service import TileService
 from cairnbook.upstream.overpass import OsmClient, OverpassClient
 from cairnbook.weather.client import OpenMeteoClient, WeatherClient
 from cairnbook.weather.router import router as weather_router
@@ -35,6 +37,7 @@ ROUTERS = [
     health_router,
     regions_router,
     routing_router,
+    tiles_router,
     zones_router,
     pois_router,
     weather_router,
@@ -100,6 +103,7 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
     app.state.engine = engine
     app.state.snapshot_store = SnapshotStore(engine, settings.data_directory)
     app.state.route_finder = providers.route_finder
+    app.state.tile_service = TileService(engine, settings)
     app.state.zone_service = zone_service
     app.state.poi_service = poi_service
     app.state.weather_service = WeatherService(settings, providers.weather_client)

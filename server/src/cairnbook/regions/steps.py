@@ -9,11 +9,15 @@ from collections.abc import Callable
 from cairnbook.osm.context import ImportContext
 from cairnbook.pois.importer import import_pois
 from cairnbook.routing.importer import import_routing_graph
+from cairnbook.tiles.contours import import_contours
+from cairnbook.tiles.features import import_map_features
 from cairnbook.zones.importer import import_osm_zones
 
 IMPORT_STEPS: list[tuple[str, Callable[[ImportContext], None]]] = [
     # Each item is (progress label, function).
     ("Routing graph", import_routing_graph),
+    ("Map features", import_map_features),
+    ("Contours", import_contours),
     ("POIs", import_pois),
     ("Zones", import_osm_zones),
 ]

@@ -1,0 +1,136 @@
+"""Base tiles: Mapbox vector tiles that PostGIS encodes. docs/map.md lists their source layers."""
+
+import gzip
+from collections.abc import Iterable
+
+import shapely
+from sqlalchemy import Connection, text
+
+from cairnbook.mercator import Tile, calculate_tile_size, list_tiles
+from cairnbook.osm.snapshot import Snapshot
+from cairnbook.tiles.contours import CONTOUR_CELL_ZOOM, CONTOUR_INTERVAL_M
+from cairnbook.tiles.schemas import MAX_ZOOM
+
+# The map magnifies the tiles of MAX_ZOOM up to 16 times, so they need a finer coordinate grid.
+MAX_ZOOM_EXTENT = 8192
+EXTENT = 2048
+BUFFER_RATIO = 1 / 64
+SIMPLIFICATION_TOLERANCE_UNITS = 1.2
+MIN_LINE_NAME_ZOOM = 13
+# Below MAX_ZOOM, a tile keeps the most important label of each kind in each cell of this grid.
+LABEL_GRID_SIZE = 12
+CONTOUR_INTERVAL_M_BY_ZOOM = {10: 200, 11: 100, 12: 100, 13: CONTOUR_INTERVAL_M, 14: CONTOUR_INTERVAL_M}
+
+# Features with equal attributes are merged. That shrinks the tile, and lets dashes and names run on
+# across the ends of OSM ways. Cliffs stay unmerged because their direction tells the lower side.
+FEATURES_SQL = """
+WITH merged AS (
+    SELECT source_layer, kind, grade, rank, nullif(is_tunnel, false) AS tunnel,
+        CASE WHEN :has_line_names OR kind = 'river' THEN name END AS name,
+        ST_CollectionExtract(ST_Collect(ST_ClipByBox2D({geometry}, {bounds}))) AS geometry
+    FROM map_feature
+    WHERE {geometry} && {bounds} AND min_zoom <= :zoom AND source_layer <> 'label'
+    GROUP BY 1, 2, 3, 4, 5, 6
+), joined AS (
+    SELECT source_layer, kind, grade, rank, tunnel, name,
+        CASE WHEN source_layer IN ('road', 'trail', 'waterway') THEN ST_LineMerge(geometry) ELSE geometry END
+    FROM merged
+)
+SELECT ST_AsMVT(feature, source_layer, :extent ORDER BY rank, joined.kind, joined.name)
+FROM joined, LATERAL (SELECT kind, grade, tunnel, name, {tile_geometry}) AS feature
+GROUP BY source_layer
+"""
+LABELS_SQL = """
+WITH ranked AS (
+    SELECT kind, name, ele, rank, geometry,
+        row_number() OVER (PARTITION BY kind, ST_SnapToGrid(geometry, :label_cell_size_m) ORDER BY rank, name)
+    FROM map_feature
+    WHERE {geometry} && {bounds} AND min_zoom <= :zoom AND source_layer = 'label'
+)
+SELECT ST_AsMVT(feature, 'label', :extent ORDER BY rank, name)
+FROM (SELECT kind, name, ele, rank, {tile_geometry} FROM ranked WHERE row_number = 1) AS feature
+"""
+CONTOURS_SQL = """
+WITH joined AS (
+    SELECT ele, ST_LineMerge(ST_CollectionExtract(ST_Collect(ST_ClipByBox2D(geometry, {bounds})))) AS geometry
+    FROM contour
+    WHERE cell_x = ANY(:cell_xs) AND cell_y = ANY(:cell_ys) AND mod(ele, :interval_m) = 0
+    GROUP BY ele
+)
+SELECT ST_AsMVT(feature, 'contour', :extent ORDER BY ele)
+FROM (SELECT ele, {tile_geometry} FROM joined) AS feature
+"""
+COVERAGE_SQL = """
+WITH gap AS (
+    SELECT kind, ST_Transform(ST_GeomFromWKB(wkb, 4326), 3857) AS geometry
+    FROM (VALUES ('terrain_only', :terrain_only_wkb), ('none', :no_data_wkb)) AS area (kind, wkb)
+)
+SELECT ST_AsMVT(feature, 'coverage', :extent) FROM (SELECT kind, {tile_geometry} FROM gap) AS feature
+"""
+BOUNDS_SQL = "ST_MakeEnvelope(:min_x, :min_y, :max_x, :max_y, 3857)"
+TILE_GEOMETRY_SQL = (
+    "ST_AsMVTGeom(ST_Simplify(geometry, :tolerance_m), ST_TileEnvelope(:zoom, :x, :y), :extent, :buffer)"
+)
+
+
+def render_base_tile(connection: Connection, snapshot: Snapshot, tile: Tile) -> bytes:
+    """Return the gzip-compressed vector tile."""
+    size_m = calculate_tile_size(tile.zoom)
+    label_cell_size_m = size_m / (MAX_ZOOM_EXTENT if tile.zoom == MAX_ZOOM else LABEL_GRID_SIZE)
+    # A vector tile is the concatenation of its encoded layers.
+    content = (
+        _encode_layers(connection, tile, FEATURES_SQL, has_line_names=tile.zoom >= MIN_LINE_NAME_ZOOM)
+        + _encode_layers(connection, tile, LABELS_SQL, label_cell_size_m=label_cell_size_m)
+        + _encode_contours(connection, tile)
+        + _encode_coverage(connection, snapshot, tile)
+    )
+    return gzip.compress(content, compresslevel=6, mtime=0)
+
+
+def _encode_contours(connection: Connection, tile: Tile) -> bytes:
+    if tile.zoom not in CONTOUR_INTERVAL_M_BY_ZOOM:
+        return b""
+    cells = list_tiles(tile.calculate_bounds(BUFFER_RATIO), CONTOUR_CELL_ZOOM)
+    return _encode_layers(
+        connection,
+        tile,
+        CONTOURS_SQL,
+        cell_xs=list({cell.x for cell in cells}),
+        cell_ys=list({cell.y for cell in cells}),
+        interval_m=CONTOUR_INTERVAL_M_BY_ZOOM[tile.zoom],
+    )
+
+
+def _encode_coverage(connection: Connection, snapshot: Snapshot, tile: Tile) -> bytes:
+    """Encode the parts of `tile` without OSM data, so that the map does not show them as empty land."""
+    bounds = tile.calculate_bounds(BUFFER_RATIO)
+
+    def merge_within_tile(areas: Iterable[shapely.Geometry]) -> shapely.Geometry:
+        return shapely.union_all([shapely.intersection(area, shapely.box(*bounds)) for area in areas])
+
+    tile_area = merge_within_tile([shapely.box(-180, -90, 180, 90)])
+    region_area = merge_within_tile(region.boundary for region in snapshot.coverage.regions)
+    dem_area = merge_within_tile(shapely.box(*footprint) for footprint in snapshot.elevation.footprints)
+    gap = shapely.difference(tile_area, region_area)
+    return _encode_layers(
+        connection,
+        tile,
+        COVERAGE_SQL,
+        terrain_only_wkb=shapely.intersection(gap, dem_area).wkb,
+        no_data_wkb=shapely.difference(gap, dem_area).wkb,
+    )
+
+
+def _encode_layers(connection: Connection, tile: Tile, sql_template: str, **parameters: object) -> bytes:
+    geometry_column = "geometry_z8" if tile.zoom <= 8 else "geometry_z11" if tile.zoom <= 11 else "geometry"
+    sql = sql_template.format(geometry=geometry_column, bounds=BOUNDS_SQL, tile_geometry=TILE_GEOMETRY_SQL)
+    extent = MAX_ZOOM_EXTENT if tile.zoom == MAX_ZOOM else EXTENT
+    min_x, min_y, max_x, max_y = tile.calculate_mercator_bounds(BUFFER_RATIO)
+    tile_parameters = {
+        **tile._asdict(),
+        **{"min_x": min_x, "min_y": min_y, "max_x": max_x, "max_y": max_y},
+        "extent": extent,
+        "buffer": round(extent * BUFFER_RATIO),
+        "tolerance_m": SIMPLIFICATION_TOLERANCE_UNITS * calculate_tile_size(tile.zoom) / extent,
+    }
+    return b"".join(connection.scalars(text(sql), {**tile_parameters, **parameters}))
