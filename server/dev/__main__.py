@@ -24,6 +24,7 @@ from dev.providers import create_dev_providers
 from dev.sample_region.importer import import_sample_region
 from dev.sample_region.places import SAMPLE_REGION
 from dev.settings import create_dev_settings
+from dev.upstream.weather import weather_scenario_router
 
 DEFAULT_DATA_DIRECTORY = Path(__file__).parents[1] / ".data"
 EXIT_SIGNALS = (signal.SIGINT, signal.SIGTERM)
@@ -47,6 +48,7 @@ def serve_dev_api(
 def create_dev_app(settings: Settings) -> FastAPI:
     """Create the API with stand-ins, and import the sample region unless the database has a region."""
     app = create_app(settings, create_dev_providers(settings))
+    app.include_router(weather_scenario_router)
     # The browser preview has another origin than the API. The phone app needs no CORS.
     app.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"], expose_headers=["*"]

@@ -1,10 +1,11 @@
 import hypothesis
 import pytest
 from fastapi.testclient import TestClient
+from pydantic import HttpUrl
 from sqlalchemy import delete
 
 from cairnbook.database import Base, create_database_engine
-from cairnbook.main import create_app
+from cairnbook.main import create_app, create_providers
 from dev.databases import create_temporary_database
 from dev.providers import create_dev_providers
 from dev.sample_region.importer import import_sample_region
@@ -44,6 +45,21 @@ def providers(settings):
 @pytest.fixture
 def client(settings, providers):
     with TestClient(create_app(settings, providers)) as client:
+        yield client
+
+
+@pytest.fixture
+def upstream_settings(settings):
+    """Settings whose upstream URLs have reserved host names, such as `overpass.test`."""
+    names = ["geoadmin", "overpass", "open_meteo", "camptocamp"]
+    urls = {f"{name}_url": HttpUrl(f"http://{name.replace('_', '-')}.test") for name in names}
+    return settings.model_copy(update=urls)
+
+
+@pytest.fixture
+def upstream_client(upstream_settings, respx_mock):
+    """A client of the API with the production upstream clients, whose requests go to `respx_mock`."""
+    with TestClient(create_app(upstream_settings, create_providers(upstream_settings))) as client:
         yield client
 
 

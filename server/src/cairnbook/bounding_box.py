@@ -58,7 +58,8 @@ async def parse_bbox(
     bounds = BoundingBox(west, south, east, north)
     if not bounds.is_valid():
         raise ApiError(ErrorCode.INVALID_REQUEST, "bbox needs -180 <= w < e <= 180 and -90 <= s < n <= 90.")
-    if max(east - west, north - south) > MAX_BBOX_SPAN_DEGREES:
+    # Rounding removes the floating-point error of a span such as 8.3 - 7.3.
+    if round(max(east - west, north - south), 9) > MAX_BBOX_SPAN_DEGREES:
         raise ApiError(ErrorCode.BBOX_TOO_LARGE, f"bbox may span at most {MAX_BBOX_SPAN_DEGREES}° per side.")
     return bounds
 

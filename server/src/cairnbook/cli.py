@@ -52,7 +52,7 @@ def run_zone_import(file: Path) -> None:
     """Import Swiss wildlife rest zones from the federal bulk download, converted to GeoJSON."""
     with open_checked_engine(load_settings().database_url) as engine:
         zone_count = import_official_zones(engine, file)
-    typer.echo(f"Imported {zone_count} zones from {file.name}.")
+    typer.echo(f"Zones imported from {file.name}: {zone_count}.")
 
 
 def _create_progress() -> Progress:

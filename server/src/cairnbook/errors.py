@@ -78,7 +78,15 @@ class OperatorError(Exception):
 
 def describe_errors(*codes: ErrorCode) -> dict[int | str, dict[str, Any]]:
     """Build the OpenAPI `responses` entries for `codes`."""
-    return {STATUS_BY_CODE[code]: {"model": ErrorBody} for code in codes}
+    return {STATUS_BY_CODE[code]: _describe_error(code) for code in codes}
+
+
+def _describe_error(code: ErrorCode) -> dict[str, Any]:
+    # FastAPI's default description is the reason phrase, which differs between Python versions.
+    response: dict[str, Any] = {"model": ErrorBody, "description": code.replace("_", " ").capitalize()}
+    if code is ErrorCode.RATE_LIMITED:
+        response["headers"] = {"Retry-After": {"description": "Seconds", "schema": {"type": "integer"}}}
+    return response
 
 
 def create_error_response(body: ErrorBody, headers: dict[str, str] | None = None) -> JSONResponse:

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 
 from cairnbook.config import Settings
 from cairnbook.database import create_database_engine
@@ -88,6 +89,7 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
         title="Cairnbook API",
         version=version("cairnbook"),
         lifespan=manage_resources,
+        redirect_slashes=False,
         generate_unique_id_function=lambda route: route.name,
         # OpenTelemetry spans and log records would hold request URLs and exception messages.
         telemetry={"tracing": False, "logs": False},
@@ -109,6 +111,7 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
     app.state.weather_service = WeatherService(settings, providers.weather_client)
     app.state.report_service = ReportService(settings, providers.report_client)
     # The middleware that is added last runs first.
+    app.add_middleware(GZipMiddleware, minimum_size=1400, compresslevel=1)
     app.add_middleware(SizeLimitMiddleware)
     app.add_middleware(RateLimitMiddleware, settings=settings)
     app.add_middleware(AccessLogMiddleware)

@@ -4,8 +4,8 @@ from datetime import UTC, date, datetime
 from typing import Annotated, Literal
 
 from pydantic import BaseModel, Field, FiniteFloat, Json
-from rasterio.warp import transform
 
+from cairnbook.mercator import unproject_positions
 from cairnbook.reports.gpx import ReportTrack, TrackPoint
 from cairnbook.reports.schemas import GPX_PATH_TEMPLATE, Report
 
@@ -129,7 +129,7 @@ def _format_region(areas: list[Area]) -> str | None:
 
 def _convert_line(line: list[Position]) -> list[TrackPoint]:
     xs, ys = [position[0] for position in line], [position[1] for position in line]
-    lons, lats = transform("EPSG:3857", "EPSG:4326", xs, ys)
+    lons, lats = unproject_positions(xs, ys)
     return [
         TrackPoint(
             lat=lat,

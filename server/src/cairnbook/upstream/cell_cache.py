@@ -26,6 +26,9 @@ MAX_PENDING_REFRESHES = 32
 RETENTION_PERIOD = timedelta(days=90)
 MAX_CACHED_CELLS = 50_000
 
+# The result is None if the refresh failed.
+RefreshTask = asyncio.Task[SourceResult[RecordT] | None]
+
 
 @dataclass(frozen=True)
 class Dataset(Generic[RecordT]):
@@ -43,18 +46,20 @@ class CellCache(Generic[RecordT]):
     def __init__(self, engine: Engine, dataset: Dataset[RecordT]) -> None:
         self._engine = engine
         self._dataset = dataset
-        self._refreshes: dict[Cell, asyncio.Task[SourceResult[RecordT] | None]] = {}
+        self._refreshes: dict[Cell, RefreshTask[RecordT]] = {}
 
     async def load_cells(self, cells: list[Cell], timeout_s: float) -> SourceResult[RecordT]:
         """Return the records of `cells`, refreshing those that are missing or expired.
 
         A refresh that exceeds `timeout_s` continues in the background for a later request.
         """
+        # A pending refresh may commit just after the read, and must not be repeated then.
+        refreshes = self._get_pending_refreshes(cells)
         results = await run_in_threadpool(self._read_cells, cells)
         for cell, result in results.items():
-            if result.state is not SourceState.CHECKED:
+            if result.state is not SourceState.CHECKED and cell not in refreshes:
                 self._start_refresh(cell)
-        refreshes = {cell: self._refreshes[cell] for cell in cells if cell in self._refreshes}
+        refreshes |= self._get_pending_refreshes(cells)
         if refreshes:
             await asyncio.wait(refreshes.values(), timeout=timeout_s)
         for cell, refresh in refreshes.items():
@@ -67,6 +72,9 @@ class CellCache(Generic[RecordT]):
         for refresh in self._refreshes.values():
             refresh.cancel()
         await asyncio.gather(*self._refreshes.values(), return_exceptions=True)
+
+    def _get_pending_refreshes(self, cells: list[Cell]) -> dict[Cell, RefreshTask[RecordT]]:
+        return {cell: self._refreshes[cell] for cell in cells if cell in self._refreshes}
 
     def _start_refresh(self, cell: Cell) -> None:
         if cell not in self._refreshes and len(self._refreshes) < MAX_PENDING_REFRESHES:

@@ -28,8 +28,8 @@ FAILURE_BACKOFF_S = 2
 # The first backoff after a status by which the upstream refuses this client rather than one request.
 BACKOFF_S_BY_STATUS: dict[int, int] = {
     HTTPStatus.TOO_MANY_REQUESTS: 30,
-    HTTPStatus.FORBIDDEN: MAX_BACKOFF_S,
-    HTTPStatus.NOT_ACCEPTABLE: MAX_BACKOFF_S,
+    HTTPStatus.FORBIDDEN: 120,
+    HTTPStatus.NOT_ACCEPTABLE: 120,
 }
 
 

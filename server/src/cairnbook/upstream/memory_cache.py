@@ -1,12 +1,15 @@
 """A short-lived, bounded cache in front of an upstream that a request waits for."""
 
 import asyncio
+import logging
 from collections.abc import Awaitable, Callable, Hashable
 from typing import Generic, TypeVar
 
 from cachetools import TTLCache
 
 from cairnbook.upstream.http import UpstreamError
+
+logger = logging.getLogger(__name__)
 
 ValueT = TypeVar("ValueT")
 
@@ -25,7 +28,9 @@ class MemoryCache(Generic[ValueT]):
         if value is None:
             try:
                 value = await asyncio.wait_for(fetch(), self._timeout_s)
-            except TimeoutError as error:
-                raise UpstreamError(self._source_name, f"no response in {self._timeout_s} s") from error
+            except TimeoutError as timeout_error:
+                error = UpstreamError(self._source_name, f"no response in {self._timeout_s} s")
+                logger.warning("%s", error)
+                raise error from timeout_error
             self._values[key] = value
         return value

@@ -3,7 +3,7 @@
 from datetime import UTC, datetime, timedelta
 from typing import Protocol, Self
 
-from pydantic import BaseModel, FiniteFloat, NaiveDatetime, model_validator
+from pydantic import BaseModel, ConfigDict, Field, FiniteFloat, NaiveDatetime, model_validator
 
 from cairnbook.config import Settings
 from cairnbook.schemas import Credit
@@ -11,6 +11,7 @@ from cairnbook.upstream.http import UpstreamHttpClient
 from cairnbook.weather.schemas import WeatherHour, WeatherResponse
 
 CREDIT = Credit(text="Weather data by Open-Meteo.com (CC BY 4.0)", url="https://open-meteo.com/")
+VARIABLES = ("weather_code", "wind_gusts_10m", "precipitation")
 THUNDERSTORM_WMO_CODES = {95, 96, 97, 99}
 # The first row is past, seven overlap the next 6 h, and one more lets a cached copy cross a full hour.
 ROW_COUNT = 9
@@ -27,19 +28,31 @@ class WeatherClient(Protocol):
 
 
 class HourlyColumns(BaseModel):
-    """Parallel arrays. Precipitation and gusts describe the hour that ends at `time`."""
+    """Parallel arrays. Precipitation and gusts describe the hour that ends at `time`.
+
+    If OPEN_METEO_URL selects several `models`, each variable has one column per model, named with a suffix.
+    """
+
+    model_config = ConfigDict(extra="allow")
+    __pydantic_extra__: dict[str, list[FiniteFloat | None]] = Field(init=False)
 
     time: list[NaiveDatetime]
-    weather_code: list[int | None]
-    wind_gusts_10m: list[FiniteFloat | None]
-    precipitation: list[FiniteFloat | None]
 
     @model_validator(mode="after")
-    def check_lengths(self) -> Self:
-        """Reject columns of different lengths."""
-        if len({len(column) for _name, column in self}) > 1:
-            raise ValueError("The hourly columns differ in length.")
+    def check_columns(self) -> Self:
+        """Reject a missing variable and a column of another length than `time`."""
+        for variable in VARIABLES:
+            if {len(column) for column in self._get_columns(variable)} != {len(self.time)}:
+                raise ValueError(f"{variable} needs one value for each time.")
         return self
+
+    def get_known_values(self, variable: str, index: int) -> list[float]:
+        """Return each model's value of `variable` in row `index`, except nulls."""
+        return [value for column in self._get_columns(variable) if (value := column[index]) is not None]
+
+    def _get_columns(self, variable: str) -> list[list[float | None]]:
+        # `precipitation_probability` is a variable of its own, not a model's column.
+        return [column for name, column in self if name.startswith(variable) and "probability" not in name]
 
 
 class OpenMeteoForecast(BaseModel):
@@ -63,7 +76,7 @@ class OpenMeteoClient:
         params: dict[str, str | float] = {
             "latitude": lat,
             "longitude": lon,
-            "hourly": "weather_code,wind_gusts_10m,precipitation",
+            "hourly": ",".join(VARIABLES),
             "forecast_hours": ROW_COUNT,
             "timezone": "GMT",
         }
@@ -76,18 +89,19 @@ class OpenMeteoClient:
 
 
 def _convert_hours(forecast: OpenMeteoForecast) -> list[WeatherHour]:
+    """Convert each row, with the worst value where several models differ."""
     columns = forecast.hourly
     hours = []
     for index, local_time in enumerate(columns.time):
         ends_at = local_time.replace(tzinfo=UTC) - timedelta(seconds=forecast.utc_offset_seconds)
-        weather_code = columns.weather_code[index]
+        codes = columns.get_known_values("weather_code", index)
         hours.append(
             WeatherHour(
                 starts_at=ends_at - timedelta(hours=1),
                 ends_at=ends_at,
-                has_thunderstorm=None if weather_code is None else weather_code in THUNDERSTORM_WMO_CODES,
-                wind_gusts_kmh=columns.wind_gusts_10m[index],
-                precipitation_mm=columns.precipitation[index],
+                has_thunderstorm=any(code in THUNDERSTORM_WMO_CODES for code in codes) if codes else None,
+                wind_gusts_kmh=max(columns.get_known_values("wind_gusts_10m", index), default=None),
+                precipitation_mm=max(columns.get_known_values("precipitation", index), default=None),
             )
         )
     return hours

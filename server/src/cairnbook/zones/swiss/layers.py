@@ -4,6 +4,7 @@ import re
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import date, timedelta
+from itertools import zip_longest
 
 from pydantic import BaseModel
 
@@ -146,14 +147,13 @@ def convert_national_park(feature: Feature) -> ZonePart | None:
 def convert_shooting_zone(feature: Feature) -> ZonePart:
     """Convert a danger zone, valid on its announced firing days."""
     properties = ShootingProperties.model_validate(feature.properties)
-    notices = zip(
+    notices = zip_longest(
         properties.belegungsdatum or [],
         properties.zeit_von or [],
         properties.zeit_bis or [],
         properties.kein_schiessen or [],
-        strict=True,
     )
-    firings = [(day, start, end) for day, start, end, is_cancelled in notices if not is_cancelled]
+    firings = [(day, start, end) for day, start, end, is_cancelled in notices if day and not is_cancelled]
     attributes = ZoneAttributes(
         name=properties.bezeichnung,
         type=ZoneType.MILITARY,
