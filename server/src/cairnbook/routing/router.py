@@ -1,12 +1,12 @@
 """POST /route and GET /graph/{x}/{y}."""
 
-import hashlib
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Header, Path, Request, Response
+from fastapi import APIRouter, Depends, Path, Request, Response
 
 from cairnbook.dependencies import EngineDependency
 from cairnbook.errors import ErrorCode, describe_errors
+from cairnbook.http_caching import create_cacheable_response
 from cairnbook.mercator import Tile
 from cairnbook.osm.snapshot import SnapshotDependency
 from cairnbook.routing.geometry import GRAPH_ZOOM, TILES_PER_AXIS
@@ -55,13 +55,9 @@ def get_graph_tile(
     x: TileCoordinate,
     y: TileCoordinate,
     engine: EngineDependency,
-    if_none_match: Annotated[str, Header(include_in_schema=False)] = "",
+    request: Request,
 ) -> Response:
     """Return a zoom 13 tile of the routing graph. Where no path exists, the tile has no edges."""
     with engine.connect() as connection:
         data = load_tile_data(connection, Tile(GRAPH_ZOOM, x, y))
-    etag = f'"{hashlib.sha256(data).hexdigest()[:32]}"'
-    headers = {"ETag": etag, "Cache-Control": "public, no-cache"}
-    if etag in if_none_match:
-        return Response(status_code=304, headers=headers)
-    return Response(data, media_type=GRAPH_TILE_MEDIA_TYPE, headers=headers)
+    return create_cacheable_response(request, data, GRAPH_TILE_MEDIA_TYPE)
