@@ -1,11 +1,10 @@
 """Turns the legs of a route into a RouteResponse."""
 
-import math
 from collections.abc import Sequence
 
 import numpy as np
 
-from cairnbook.routing.arrays import FloatArray, IntArray, find_runs
+from cairnbook.routing.arrays import FloatArray, IntArray, concatenate_ranges, find_runs
 from cairnbook.routing.geometry import UNITS_PER_DEGREE, accumulate_distances_m
 from cairnbook.routing.grades import GRADE_BY_NUMBER
 from cairnbook.routing.graph import Graph
@@ -22,20 +21,15 @@ def create_route_response(
     graph: Graph, snaps: Sequence[Snap], legs: Sequence[Leg], harder_alternative: HarderAlternative | None
 ) -> RouteResponse:
     """Build the geometry of `legs` and its statistics."""
-    positions = [_get_position(graph, legs[0][0].edge, legs[0][0].start_fraction)]
-    segment_edges: list[int] = []
-    waypoint_indexes = [0]
-    for leg in legs:
-        for traversal in leg:
-            following_positions = _list_following_positions(graph, traversal)
-            positions += following_positions
-            segment_edges += [traversal.edge] * len(following_positions)
-        waypoint_indexes.append(len(positions) - 1)
+    traversals = [traversal for leg in legs for traversal in leg]
+    positions, segment_counts = _list_positions(graph, traversals)
+    edges = np.repeat([traversal.edge for traversal in traversals], segment_counts)
+    last_traversals = np.cumsum([len(leg) for leg in legs]) - 1
+    waypoint_indexes = [0, *np.cumsum(segment_counts)[last_traversals].tolist()]
 
-    position_array, edges = np.array(positions, np.float64), np.array(segment_edges)
-    lats = _interpolate_values(graph.point_lats, position_array).round() / UNITS_PER_DEGREE
-    lons = _interpolate_values(graph.point_lons, position_array).round() / UNITS_PER_DEGREE
-    elevations_m = _interpolate_values(graph.point_elevations_m, position_array).round(1)
+    lats = _interpolate_values(graph.point_lats, positions).round() / UNITS_PER_DEGREE
+    lons = _interpolate_values(graph.point_lons, positions).round() / UNITS_PER_DEGREE
+    elevations_m = _interpolate_values(graph.point_elevations_m, positions).round(1)
     distances_m = accumulate_distances_m(lats, lons)
     ascent_m, descent_m = calculate_ascent_and_descent(elevations_m)
     return RouteResponse(
@@ -56,22 +50,26 @@ def create_route_response(
     )
 
 
-def _get_position(graph: Graph, edge: int, fraction: float) -> float:
-    first_point: int = graph.edge_first_points.item(edge)
-    point_count: int = graph.edge_point_counts.item(edge)
-    if fraction in (0, 1):
-        return first_point + fraction * (point_count - 1)
-    offset = np.interp(fraction, graph.calculate_point_fractions(edge), np.arange(point_count))
-    return first_point + round(float(offset), POSITION_DECIMALS)
+def _list_positions(graph: Graph, traversals: Sequence[Traversal]) -> tuple[FloatArray, IntArray]:
+    """Return the position of each route point, and the number of line segments of each traversal."""
+    edges, start_fractions, end_fractions = map(np.array, zip(*traversals, strict=True))
+    starts = _convert_to_positions(graph, edges, start_fractions)
+    ends = _convert_to_positions(graph, edges, end_fractions)
+    # Negating the positions of a backward traversal makes them ascend too.
+    signs = np.where(starts <= ends, 1.0, -1.0)
+    first_vertices = np.floor(signs * starts).astype(np.int64) + 1
+    segment_counts = np.maximum(np.ceil(signs * ends).astype(np.int64) - first_vertices, 0) + 1
+    positions = concatenate_ranges(first_vertices, segment_counts) * np.repeat(signs, segment_counts)
+    positions[np.cumsum(segment_counts) - 1] = ends
+    return np.append(starts[0], positions), segment_counts
 
 
-def _list_following_positions(graph: Graph, traversal: Traversal) -> list[float]:
-    """Return the positions of `traversal` after its start."""
-    start = _get_position(graph, traversal.edge, traversal.start_fraction)
-    end = _get_position(graph, traversal.edge, traversal.end_fraction)
-    if start <= end:
-        return [*range(math.floor(start) + 1, math.ceil(end)), end]
-    return [*range(math.ceil(start) - 1, math.floor(end), -1), end]
+def _convert_to_positions(graph: Graph, edges: IntArray, fractions: FloatArray) -> FloatArray:
+    offsets = fractions * (graph.edge_point_counts[edges] - 1.0)
+    for index in np.flatnonzero((fractions > 0) & (fractions < 1)):
+        point_fractions = graph.calculate_point_fractions(edges[index])
+        offsets[index] = np.interp(fractions[index], point_fractions, np.arange(len(point_fractions)))
+    return offsets.round(POSITION_DECIMALS) + graph.edge_first_points[edges]
 
 
 def _interpolate_values(values: IntArray | FloatArray, positions: FloatArray) -> FloatArray:
@@ -81,9 +79,10 @@ def _interpolate_values(values: IntArray | FloatArray, positions: FloatArray) ->
 
 
 def _create_geometry(lats: FloatArray, lons: FloatArray, elevations_m: FloatArray) -> list[RoutePoint]:
+    nullable_elevations_m = np.ma.masked_invalid(elevations_m).tolist()
     return [
-        {"lat": lat, "lon": lon, "ele": None if math.isnan(elevation_m) else elevation_m}
-        for lat, lon, elevation_m in zip(lats.tolist(), lons.tolist(), elevations_m.tolist(), strict=True)
+        {"lat": lat, "lon": lon, "ele": elevation_m}
+        for lat, lon, elevation_m in zip(lats.tolist(), lons.tolist(), nullable_elevations_m, strict=True)
     ]
 
 

@@ -2,13 +2,14 @@
 
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Path, Request, Response
+from fastapi import APIRouter, Path, Request, Response
+from fastapi.concurrency import run_in_threadpool
 
 from cairnbook.dependencies import EngineDependency
 from cairnbook.errors import ErrorCode, describe_errors
 from cairnbook.http_caching import create_cacheable_response
 from cairnbook.mercator import Tile
-from cairnbook.osm.snapshot import SnapshotDependency
+from cairnbook.osm.snapshot import get_snapshot
 from cairnbook.routing.geometry import GRAPH_ZOOM, TILES_PER_AXIS
 from cairnbook.routing.planner import check_request_limits
 from cairnbook.routing.schemas import RouteErrorBody, RouteRequest, RouteResponse
@@ -22,24 +23,19 @@ router = APIRouter(tags=["routing"])
 TileCoordinate = Annotated[int, Path(ge=0, lt=TILES_PER_AXIS)]
 
 
-async def get_route_finder(request: Request) -> RouteFinder:
-    """Return the app's route finder."""
-    route_finder: RouteFinder = request.app.state.route_finder
-    return route_finder
-
-
 @router.post(
     "/route", responses={422: {"model": RouteErrorBody}, **describe_errors(ErrorCode.BODY_TOO_LARGE)}
 )
-def find_route(
-    route_request: RouteRequest,
-    route_finder: Annotated[RouteFinder, Depends(get_route_finder)],
-    engine: EngineDependency,
-    snapshot: SnapshotDependency,
+async def find_route(
+    route_request: RouteRequest, request: Request, engine: EngineDependency
 ) -> RouteResponse:
     """Find a hiking route through at most 50 waypoints and of at most 300 km."""
     check_request_limits(route_request)
-    return route_finder.find_route(route_request, engine, snapshot)
+    route_finder: RouteFinder = request.app.state.route_finder
+    # One switch to the thread pool. A synchronous endpoint with SnapshotDependency would make three.
+    return await run_in_threadpool(
+        lambda: route_finder.find_route(route_request, engine, get_snapshot(request))
+    )
 
 
 @router.get(

@@ -3,7 +3,7 @@
 from enum import StrEnum
 from typing import Self
 
-from pydantic import Field, model_validator
+from pydantic import Field, SkipValidation, model_validator
 from typing_extensions import TypedDict
 
 from cairnbook.bounding_box import BoundingBox
@@ -54,7 +54,7 @@ class RouteRequest(ApiModel):
         return [*self.waypoints, self.waypoints[0]] if self.round_trip else self.waypoints
 
 
-# A route has hundreds of points, and a model instance for each would cost more than the search.
+# A route has hundreds of points, and a validated model for each would cost more than the search.
 class RoutePoint(TypedDict):
     """A vertex of the route; `ele` is in metres above sea level, or null outside the DEM."""
 
@@ -100,7 +100,7 @@ class HarderAlternative(ApiModel):
 class RouteResponse(ApiModel):
     """A route through all waypoints."""
 
-    geometry: list[RoutePoint]
+    geometry: SkipValidation[list[RoutePoint]]
     distance_m: float
     ascent_m: float | None
     descent_m: float | None
