@@ -19,7 +19,7 @@ def get_database_url() -> str:
 
 def prepare_database(database_url: str) -> None:
     """Create the database of `database_url` unless it exists, and migrate it."""
-    with _connect_to_server(database_url) as connection:
+    with connect_to_server(database_url) as connection:
         query = text("SELECT true FROM pg_database WHERE datname = :name")
         if not connection.scalar(query, {"name": make_url(database_url).database}):
             connection.exec_driver_sql(f"CREATE DATABASE {_quote_name(connection, database_url)}")
@@ -37,13 +37,14 @@ def create_temporary_database() -> Iterator[str]:
         prepare_database(database_url)
         yield database_url
     finally:
-        with _connect_to_server(database_url) as connection:
+        with connect_to_server(database_url) as connection:
             name = _quote_name(connection, database_url)
             connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)")
 
 
 @contextmanager
-def _connect_to_server(database_url: str) -> Iterator[Connection]:
+def connect_to_server(database_url: str) -> Iterator[Connection]:
+    """Yield an autocommit connection to the maintenance database on the server of `database_url`."""
     maintenance_url = make_url(database_url).set(database="postgres")
     engine = create_database_engine(maintenance_url.render_as_string(hide_password=False))
     with open_connection(engine) as connection:

@@ -49,6 +49,11 @@ def client(settings, providers):
 
 
 @pytest.fixture
+def anyio_backend():
+    return "asyncio"
+
+
+@pytest.fixture
 def upstream_settings(settings):
     """Settings whose upstream URLs have reserved host names, such as `overpass.test`."""
     names = ["geoadmin", "overpass", "open_meteo", "camptocamp"]

@@ -121,4 +121,5 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
         body = ErrorBody(code=ErrorCode.INTERNAL_ERROR, message="Internal server error.")
-        return create_error_response(body)
+        # uvicorn closes the connection after an unhandled error, so the client must not reuse it.
+        return create_error_response(body, {"Connection": "close"})

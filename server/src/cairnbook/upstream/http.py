@@ -2,8 +2,10 @@
 
 import asyncio
 import logging
+import ssl
 import time
 from collections.abc import Mapping
+from functools import cache
 from http import HTTPStatus
 from importlib.metadata import version
 from typing import TypeVar
@@ -66,6 +68,12 @@ class Backoff:
             self._failure_count = 0
 
 
+@cache
+def _create_ssl_context() -> ssl.SSLContext:
+    """Load the CA certificates once for all upstreams."""
+    return httpx.create_ssl_context()
+
+
 class UpstreamHttpClient:
     """Sends the requests to one upstream. Waiting occupies no thread."""
 
@@ -87,7 +95,9 @@ class UpstreamHttpClient:
         contact = f" ({settings.operator_contact})" if settings.operator_contact else ""
         # httpx's timeouts apply per socket operation; `_download` limits the whole request instead.
         self._client = httpx.AsyncClient(
-            headers={"User-Agent": f"Cairnbook/{version('cairnbook')}{contact}"}, timeout=None
+            headers={"User-Agent": f"Cairnbook/{version('cairnbook')}{contact}"},
+            timeout=None,
+            verify=_create_ssl_context(),
         )
 
     async def get_json(self, url: str, params: Mapping[str, str | float], model: type[ModelT]) -> ModelT:
