@@ -1,0 +1,57 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import type { ServiceContext } from "@/services/context";
+import { loadServiceContext } from "@/services/load-context";
+
+import { createStandInPlatform, type StandInPlatform } from "../stand-ins/stand-in-platform";
+import { BrowserDatabase } from "./browser-database";
+import { BrowserDatePicker } from "./browser-date-picker";
+import { BrowserFileStorage } from "./browser-file-storage";
+import { BrowserMapView, mountedMaps } from "./browser-map-view";
+import { configureMapLibre } from "./maplibre-setup";
+
+const AIRPLANE_MODE_KEY = "preview.airplaneMode";
+
+/** The stand-ins, with what the preview's controls and the end-to-end tests need beside them. */
+export interface PreviewPlatform extends StandInPlatform {
+  database: BrowserDatabase;
+  mountedMaps: typeof mountedMaps;
+  loadContext(): Promise<ServiceContext>;
+}
+
+declare global {
+  interface Window {
+    previewPlatform: PreviewPlatform;
+  }
+}
+
+export function createPreviewPlatform(apiUrl: string): PreviewPlatform {
+  const standIns = createStandInPlatform(apiUrl, (input, init) => fetch(input, init));
+  const database = new BrowserDatabase();
+  const documents = new BrowserFileStorage("documents");
+  const cache = new BrowserFileStorage("cache");
+  configureMapLibre(documents);
+
+  const network = standIns.connectivity;
+  network.setAirplaneMode(sessionStorage.getItem(AIRPLANE_MODE_KEY) === "true");
+  network.subscribe(() => sessionStorage.setItem(AIRPLANE_MODE_KEY, String(network.isAirplaneMode)));
+
+  const platform: PreviewPlatform = {
+    ...standIns,
+
+    openDatabase: () => documents.loadFiles().then(() => database.open()),
+    settingsStorage: AsyncStorage,
+
+    documents,
+    cache,
+
+    MapView: BrowserMapView,
+
+    DatePicker: BrowserDatePicker,
+
+    database,
+    mountedMaps,
+    loadContext: () => loadServiceContext(platform),
+  };
+  return platform;
+}

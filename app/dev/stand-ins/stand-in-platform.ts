@@ -1,0 +1,34 @@
+import type { Platform } from "@/platform/platform";
+
+import { MemoryFileStorage } from "./memory-file-storage";
+import { MemoryKeyValueStorage } from "./memory-key-value-storage";
+import { SimulatedNetwork } from "./simulated-network";
+import { openMemoryDatabase } from "./sql-js-database";
+
+/** A platform whose parts can be inspected and steered. */
+export interface StandInPlatform extends Platform {
+  connectivity: SimulatedNetwork;
+
+  documents: MemoryFileStorage;
+  cache: MemoryFileStorage;
+}
+
+/** Stand-ins that need neither a phone nor a browser. Tests and benchmarks use them as they are. */
+export function createStandInPlatform(apiUrl: string, fetchResource: typeof fetch): StandInPlatform {
+  const network = new SimulatedNetwork(fetchResource);
+  return {
+    apiUrl,
+    fetch: network.fetch,
+    connectivity: network,
+
+    openDatabase: openMemoryDatabase,
+    settingsStorage: new MemoryKeyValueStorage(),
+
+    documents: new MemoryFileStorage("documents"),
+    cache: new MemoryFileStorage("cache"),
+
+    MapView: () => null,
+
+    DatePicker: () => null,
+  };
+}

@@ -1,0 +1,29 @@
+import type { Poi, RestrictionZone, SourceStatus } from "@/types/api";
+import type { BoundingBox } from "@/types/geo";
+
+import { sendRequest, type Api } from "./request";
+
+export interface SourcedItems<Item> {
+  items: Item[];
+  sourceStatuses: SourceStatus[];
+}
+
+export async function fetchZones(api: Api, bounds: BoundingBox): Promise<SourcedItems<RestrictionZone>> {
+  const params = { query: { bbox: bounds.join(",") } };
+  const { zones, sourceStatuses } = await sendRequest(api, (client, signal) =>
+    client.GET("/zones", { params, signal }),
+  );
+  return { items: zones, sourceStatuses };
+}
+
+export async function fetchPois(api: Api, bounds: BoundingBox): Promise<SourcedItems<Poi>> {
+  const params = { query: { bbox: bounds.join(",") } };
+  const { pois, sourceStatuses } = await sendRequest(api, (client, signal) => client.GET("/pois", { params, signal }));
+  return { items: pois, sourceStatuses };
+}
+
+/** The bounds of each region for which the server has a map. */
+export async function fetchCoverage(api: Api): Promise<BoundingBox[]> {
+  const { regions } = await sendRequest(api, (client, signal) => client.GET("/regions", { signal }));
+  return regions.map(({ bbox: [west, south, east, north] }) => [west, south, east, north]);
+}

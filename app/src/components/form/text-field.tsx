@@ -1,0 +1,70 @@
+import { useState, type ReactElement, type Ref } from "react";
+import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+
+import { Text } from "@/components/display/text";
+import { RADIUS, SIZE, SPACING } from "@/constants/dimensions";
+import { INPUT_TEXT } from "@/constants/typography";
+import { useAppTheme } from "@/hooks/app/useAppTheme";
+
+export interface TextFieldProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+export function TextField({ label, hint, error, onFocus, onBlur, style, ...inputProps }: TextFieldProps): ReactElement {
+  const { colors, dark } = useAppTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.primary : colors.outline;
+  return (
+    <View style={styles.field}>
+      <Text variant="label" aria-hidden>
+        {label}
+      </Text>
+      <TextInput
+        {...inputProps}
+        aria-label={label}
+        keyboardAppearance={dark ? "dark" : "light"}
+        placeholderTextColor={colors.placeholder}
+        cursorColor={colors.primary}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          {
+            color: colors.onSurface,
+            backgroundColor: colors.surface,
+            borderColor: error ? colors.error : validBorderColor,
+          },
+          style,
+        ]}
+      />
+      {error !== undefined && (
+        <Text variant="secondary" color="error" role="alert">
+          {error}
+        </Text>
+      )}
+      {error === undefined && hint !== undefined && <Text variant="secondary">{hint}</Text>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: SPACING.xs },
+  input: {
+    ...INPUT_TEXT,
+    minHeight: SIZE.touchTarget,
+    padding: SPACING.md,
+    borderWidth: SIZE.border,
+    borderRadius: RADIUS,
+  },
+  multiline: { minHeight: SIZE.textArea, textAlignVertical: "top" },
+});

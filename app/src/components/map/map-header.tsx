@@ -1,0 +1,33 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { RADIUS, SIZE, SPACING } from "@/constants/dimensions";
+
+import { ExpandedMap, type MapContentProps } from "./expanded-map";
+import { MapButton } from "./map-button";
+import { TopoMap } from "./topo-map";
+
+interface Props extends MapContentProps {
+  height?: number;
+}
+
+/** A fixed map inside scrolling content, with a button that opens it in full screen. */
+export function MapHeader({ height = SIZE.mapHeader, ...contentProps }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  return (
+    <View style={[styles.header, { height }]}>
+      <TopoMap {...contentProps} isInteractive={false} />
+      <View style={styles.button}>
+        <MapButton icon="arrow-expand" label={t("map.expand")} onPress={() => setIsExpanded(true)} />
+      </View>
+      {isExpanded && <ExpandedMap {...contentProps} onClose={() => setIsExpanded(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { borderRadius: RADIUS, overflow: "hidden" },
+  button: { position: "absolute", top: SPACING.sm, right: SPACING.sm },
+});

@@ -1,0 +1,13 @@
+import type { EdgePadding } from "@/types/map";
+
+export const MAP_ZOOM = {
+  min: 2,
+  max: 18,
+  /** Zones and POIs are loaded from this zoom, at which the screen spans at most a few grid cells. */
+  mapData: 10,
+  position: 14,
+} as const;
+
+export const CAMERA_ANIMATION_MS = 500;
+
+export const NO_PADDING: EdgePadding = { top: 0, right: 0, bottom: 0, left: 0 };

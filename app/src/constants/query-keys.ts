@@ -1,0 +1,19 @@
+import type { GridCell } from "@/types/map-data";
+
+/** Prefix of every query on the user's records; any edit or sync invalidates them all. */
+const records = ["records"] as const;
+
+/** Prefix of every query that is refetched when the server becomes reachable or unreachable. */
+const mapData = ["mapData"] as const;
+
+export const queryKeys = {
+  records,
+  mapData,
+  regions: [...mapData, "regions"],
+  zones: (cells: GridCell[]) => [...mapData, "zones", cells],
+  pois: (cells: GridCell[]) => [...mapData, "pois", cells],
+
+  route: (routeId: string | null) => [...records, "route", routeId],
+
+  hike: (hikeId: string) => [...records, "hike", hikeId],
+} as const;

@@ -1,0 +1,25 @@
+import { index, integer, real, sqliteTable, text } from "drizzle-orm/sqlite-core";
+
+import { syncedColumns } from "./synced-columns";
+
+export const summits = sqliteTable("summit", {
+  ...syncedColumns,
+  osmId: text().notNull(),
+  name: text(),
+  lat: real().notNull(),
+  lon: real().notNull(),
+  eleM: real(),
+  note: text().notNull(),
+});
+
+export const ascents = sqliteTable(
+  "ascent",
+  {
+    ...syncedColumns,
+    summitId: text().notNull(),
+    hikeId: text().notNull(),
+    reachedAt: integer().notNull(),
+    confirmed: integer({ mode: "boolean" }).notNull(),
+  },
+  (table) => [index("ascent_summit_index").on(table.summitId), index("ascent_hike_index").on(table.hikeId)],
+);

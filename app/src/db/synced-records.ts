@@ -1,0 +1,54 @@
+/** Every local write to a synced table goes through these functions, which stamp it for last-writer-wins. */
+import { and, eq, sql, type SQL } from "drizzle-orm";
+import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
+
+import type { Database } from "@/types/database";
+import type { Unstamped } from "@/types/records";
+
+import { getDeviceId } from "./device-repository";
+
+export type SyncedTable = SQLiteTable & Record<"id" | "updatedAt" | "updatedBy" | "deleted", SQLiteColumn>;
+
+/** Inserts `record`, or replaces the record or tombstone that has its id. */
+export function saveRecord<Table extends SyncedTable>(
+  db: Database,
+  table: Table,
+  record: Unstamped<Table["$inferInsert"]>,
+): void {
+  const changes = { ...record, ...createStamp(db, table), deleted: false };
+  db.insert<SyncedTable>(table)
+    .values({ ...changes, updatedAt: Date.now() })
+    .onConflictDoUpdate({ target: table.id, set: changes })
+    .run();
+}
+
+/** Changes the records that match `condition`; tombstones stay as they are. */
+export function updateRecords<Table extends SyncedTable>(
+  db: Database,
+  table: Table,
+  condition: SQL,
+  changes: Partial<Unstamped<Table["$inferInsert"]>>,
+): void {
+  applyChanges(db, table, condition, changes);
+}
+
+/** Turns the records that match `condition` into tombstones. */
+export function deleteRecords(db: Database, table: SyncedTable, condition: SQL): void {
+  applyChanges(db, table, condition, { deleted: true });
+}
+
+export function isNotDeleted(table: SyncedTable): SQL {
+  return eq(table.deleted, false);
+}
+
+function applyChanges(db: Database, table: SyncedTable, condition: SQL, changes: object): void {
+  db.update(table)
+    .set({ ...changes, ...createStamp(db, table) })
+    .where(and(condition, isNotDeleted(table)))
+    .run();
+}
+
+/** `updatedAt` exceeds its previous value even when the clock is behind. */
+function createStamp(db: Database, table: SyncedTable): { updatedAt: SQL; updatedBy: string } {
+  return { updatedAt: sql`max(${table.updatedAt} + 1, ${Date.now()})`, updatedBy: getDeviceId(db) };
+}

@@ -1,0 +1,15 @@
+import type { StyleSpecification } from "@maplibre/maplibre-react-native";
+import { useMemo } from "react";
+
+import { useServiceContext } from "@/hooks/app/useServiceContext";
+import { useIsOnline } from "@/hooks/connection/useIsOnline";
+import { useSetting } from "@/hooks/settings/useSetting";
+import { createMapStyle } from "@/utils/map-style/map-style";
+
+/** A source has one URL template, so the whole style switches between the server's tiles and the downloaded ones. */
+export function useMapStyle(): StyleSpecification {
+  const { apiUrl, documents } = useServiceContext().platform;
+  const { relief, slope } = useSetting("mapLayers");
+  const tilesUrl = useIsOnline() ? `${apiUrl}/tiles` : `${documents.rootUrl}tiles`;
+  return useMemo(() => createMapStyle({ tilesUrl, relief, slope }), [tilesUrl, relief, slope]);
+}

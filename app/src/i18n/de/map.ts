@@ -1,0 +1,45 @@
+import type { map as en } from "@/i18n/en/map";
+
+export const map: typeof en = {
+  attribution: "© OpenStreetMap",
+  expand: "Karte im Vollbild zeigen",
+  scaleLabel: "Maßstab: {{distance}}",
+  compass: "Karte nach Norden ausrichten",
+  recenter: "Meinen Standort zeigen",
+  following: "Karte folgt meinem Standort",
+  layers: {
+    title: "Kartenebenen",
+    relief: "Relief",
+    reliefDescription: "Schattierung, die das Gelände sichtbar macht",
+    slope: "Hangneigung",
+    slopeDescription: "Kurze Steilstufen und Felsbänder können fehlen",
+    pois: "Interessante Orte",
+    poisDescription: "Gipfel, Hütten, Wasser, Parkplätze und Haltestellen",
+    zones: "Schutz- und Sperrgebiete",
+    zonesDescription: "Gebiete, die heute nicht gelten, sind blass",
+  },
+  status: {
+    outsideCoverage: "Keine Karte für dieses Gebiet",
+    showCoverage: "Zur Karte",
+    zoomIn: "Zoome hinein, um Einschränkungen und Orte zu sehen",
+    cached: "Einschränkungen und Orte: Stand {{date}}",
+    poisUnchecked: "Einige Orte können fehlen",
+  },
+  poi: {
+    planRoute: "Route hierher planen",
+    openSummit: "Im Gipfelbuch öffnen",
+    climbed: "Diesen Gipfel hast du bestiegen",
+    elevation: "Höhe",
+    coordinates: "Koordinaten",
+    kinds: {
+      peak: "Gipfel",
+      saddle: "Sattel",
+      hut: "Hütte",
+      shelter: "Unterstand",
+      water: "Wasser",
+      viewpoint: "Aussichtspunkt",
+      parking: "Parkplatz",
+      transit_stop: "Haltestelle",
+    },
+  },
+};

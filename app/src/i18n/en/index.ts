@@ -1,0 +1,4 @@
+export { common } from "./common";
+export { map } from "./map";
+export { settings } from "./settings";
+export { zones } from "./zones";

@@ -1,0 +1,36 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { useEffect, type ReactElement } from "react";
+
+import { WelcomeScreen } from "@/components/app/welcome-screen";
+import { ModalHost } from "@/components/dialog/modal-host";
+import { useAppTheme } from "@/hooks/app/useAppTheme";
+import { useServiceContext } from "@/hooks/app/useServiceContext";
+import { useSetting } from "@/hooks/settings/useSetting";
+import { startBackgroundJobs } from "@/services/background-jobs";
+
+import { TabNavigator } from "./tab-navigator";
+
+export function RootNavigator(): ReactElement {
+  const context = useServiceContext();
+  const { colors, dark } = useAppTheme();
+  const hasAcceptedSafetyNotice = useSetting("hasAcceptedSafetyNotice");
+  useEffect(() => startBackgroundJobs(context), [context]);
+
+  if (!hasAcceptedSafetyNotice) return <WelcomeScreen />;
+
+  const navigationColors = {
+    primary: colors.primary,
+    background: colors.background,
+    card: colors.surface,
+    text: colors.onSurface,
+    border: colors.outlineVariant,
+    notification: colors.tertiary,
+  };
+  return (
+    <NavigationContainer theme={{ ...DefaultTheme, dark, colors: navigationColors }}>
+      <ModalHost>
+        <TabNavigator />
+      </ModalHost>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,30 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+
+import { MapScreen } from "@/components/map/map-screen";
+import { AboutScreen } from "@/components/settings/about-screen";
+import { SettingsScreen } from "@/components/settings/settings-screen";
+import { ScreenErrorBoundary } from "@/components/status/screen-error-boundary";
+import type { StackParamList } from "@/types/navigation";
+
+interface Props {
+  homeScreen: keyof StackParamList;
+}
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+/** Every tab's stack knows every screen, so that following a link stays in that tab's history. */
+export function TabStack({ homeScreen }: Props): ReactElement {
+  return (
+    <Stack.Navigator
+      initialRouteName={homeScreen}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+    >
+      <Stack.Screen name="MapHome" component={MapScreen} />
+
+      <Stack.Screen name="SettingsHome" component={SettingsScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,32 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import NetInfo from "@react-native-community/netinfo";
+import { Paths } from "expo-file-system";
+
+import type { Platform } from "@/platform/platform";
+
+import { openExpoDatabase } from "./expo-database";
+import { ExpoFileStorage } from "./expo-file-storage";
+import { NativeDatePicker } from "./native-date-picker";
+import { NativeMapView } from "./native-map-view";
+
+export function createDevicePlatform(apiUrl: string | undefined): Platform {
+  if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL is not set: set it to the Cairnbook server's address.");
+  // By default NetInfo polls a third-party host. The app asks its own server instead.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  return {
+    apiUrl: apiUrl.replace(/\/+$/, ""),
+    fetch,
+    connectivity: { subscribe: (listener) => NetInfo.addEventListener(listener) },
+
+    openDatabase: openExpoDatabase,
+    settingsStorage: AsyncStorage,
+
+    documents: new ExpoFileStorage(Paths.document),
+    cache: new ExpoFileStorage(Paths.cache),
+
+    MapView: NativeMapView,
+
+    DatePicker: NativeDatePicker,
+  };
+}

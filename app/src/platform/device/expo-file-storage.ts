@@ -1,0 +1,78 @@
+import { Directory, File, Paths } from "expo-file-system";
+
+import type { FileStorage, StoredFile } from "@/platform/file-storage";
+
+const PARTIAL_FILE_SUFFIX = ".partial";
+
+export class ExpoFileStorage implements FileStorage {
+  readonly rootUrl: string;
+  private readonly root: Directory;
+
+  constructor(root: Directory) {
+    this.root = root;
+    this.rootUrl = root.uri;
+  }
+
+  getUri(path: string): string {
+    return new File(this.root, path).uri;
+  }
+
+  async hasFile(path: string): Promise<boolean> {
+    return new File(this.root, path).exists;
+  }
+
+  readBytes(path: string): Promise<Uint8Array> {
+    return new File(this.root, path).bytes();
+  }
+
+  readText(path: string): Promise<string> {
+    return new File(this.root, path).text();
+  }
+
+  async writeFile(path: string, content: Uint8Array | string): Promise<void> {
+    const partialFile = this.prepareTarget(path + PARTIAL_FILE_SUFFIX);
+    try {
+      partialFile.write(content);
+    } catch (error) {
+      await this.deleteFile(path + PARTIAL_FILE_SUFFIX);
+      throw error;
+    }
+    partialFile.moveSync(new File(this.root, path), { overwrite: true });
+  }
+
+  async moveFile(sourcePath: string, targetPath: string): Promise<void> {
+    await new File(this.root, sourcePath).move(this.prepareTarget(targetPath), { overwrite: true });
+  }
+
+  async deleteFile(path: string): Promise<void> {
+    const file = new File(this.root, path);
+    if (file.exists) file.delete();
+  }
+
+  async deleteDirectory(path: string): Promise<void> {
+    const directory = new Directory(this.root, path);
+    if (directory.exists) directory.delete();
+  }
+
+  async listFiles(directoryPath: string): Promise<StoredFile[]> {
+    const directory = new Directory(this.root, directoryPath);
+    return directory.exists ? listRecursively(directory, directoryPath) : [];
+  }
+
+  async getFreeBytes(): Promise<number> {
+    return Paths.availableDiskSpace;
+  }
+
+  private prepareTarget(path: string): File {
+    const file = new File(this.root, path);
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    return file;
+  }
+}
+
+function listRecursively(directory: Directory, directoryPath: string): StoredFile[] {
+  return directory.list().flatMap((entry) => {
+    const path = `${directoryPath}/${entry.name}`;
+    return entry instanceof Directory ? listRecursively(entry, path) : { path, sizeBytes: entry.size };
+  });
+}

@@ -1,0 +1,13 @@
+import { AppState } from "react-native";
+
+/** Calls `listener` when the app returns to the foreground. Returns a function that unsubscribes. */
+export function subscribeToForeground(listener: () => void): () => void {
+  const subscription = AppState.addEventListener("change", (state) => {
+    if (state === "active") listener();
+  });
+  return () => subscription.remove();
+}
+
+export function isInBackground(): boolean {
+  return AppState.currentState === "background";
+}

@@ -1,0 +1,24 @@
+import "react-native-gesture-handler/jestSetup";
+
+import { timeoutManager } from "@tanstack/react-query";
+
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/lib/module/mock"));
+jest.mock("react-native-reanimated", () => jest.requireActual("react-native-reanimated/mock"));
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+// The real component loads its font asynchronously, and would set state after a test has ended.
+jest.mock("@expo/vector-icons/MaterialCommunityIcons", () => "MaterialCommunityIcons");
+jest.mock("expo-localization", () => {
+  const getLocales = () => [{ languageCode: "en", languageTag: "en-GB" }];
+  return { getLocales, useLocales: getLocales };
+});
+
+// The query cache's timers run for minutes, and must not keep Jest alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});

@@ -1,0 +1,24 @@
+import type { Feature, GeoJsonProperties } from "geojson";
+
+import type { LatLon } from "@/types/geo";
+import type { MapOverlay, OverlayLayer } from "@/types/map";
+import { toCoordinates } from "@/utils/geo/coordinates";
+
+export function createOverlay(id: string, features: Feature[], layers: OverlayLayer[]): MapOverlay {
+  return { id, data: { type: "FeatureCollection", features }, layers };
+}
+
+export function createPointFeature(position: LatLon, properties: GeoJsonProperties = {}): Feature {
+  return { type: "Feature", properties, geometry: { type: "Point", coordinates: toCoordinates(position) } };
+}
+
+/** Leaves out lines of fewer than two points, which are invalid GeoJSON. */
+export function createLineFeatures(lines: LatLon[][], properties: GeoJsonProperties = {}): Feature[] {
+  return lines
+    .filter((line) => line.length > 1)
+    .map((line) => ({
+      type: "Feature",
+      properties,
+      geometry: { type: "LineString", coordinates: line.map(toCoordinates) },
+    }));
+}

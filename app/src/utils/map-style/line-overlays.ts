@@ -1,0 +1,44 @@
+import { OVERLAY_COLORS } from "@/constants/colors";
+import type { LatLon } from "@/types/geo";
+import type { MapOverlay, OverlayLayer } from "@/types/map";
+import type { PlannedRoute } from "@/types/records";
+
+import { createLineFeatures, createOverlay } from "./features";
+
+const ROUTE_WIDTH = 5;
+const TRACK_WIDTH = 4;
+const CASING_WIDTH = 3;
+
+const ROUTE_LAYERS: OverlayLayer[] = [
+  createLineLayer("route-casing", OVERLAY_COLORS.casing, ROUTE_WIDTH + CASING_WIDTH),
+  createLineLayer("route-line", OVERLAY_COLORS.route, ROUTE_WIDTH),
+  { ...createLineLayer("route-challenge", OVERLAY_COLORS.challenge, ROUTE_WIDTH), filter: ["has", "isChallenging"] },
+];
+
+const TRACK_LAYERS: OverlayLayer[] = [
+  createLineLayer("track-casing", OVERLAY_COLORS.casing, TRACK_WIDTH + CASING_WIDTH),
+  createLineLayer("track-line", OVERLAY_COLORS.track, TRACK_WIDTH),
+];
+
+export function createRouteOverlay(route: Pick<PlannedRoute, "geometry" | "challengingSegments"> | null): MapOverlay {
+  const { geometry, challengingSegments } = route ?? { geometry: [], challengingSegments: [] };
+  const challengingLines = challengingSegments.map(({ startIdx, endIdx }) => geometry.slice(startIdx, endIdx + 1));
+  const features = [
+    ...createLineFeatures([geometry]),
+    ...createLineFeatures(challengingLines, { isChallenging: true }),
+  ];
+  return createOverlay("route", features, ROUTE_LAYERS);
+}
+
+export function createTrackOverlay(lines: LatLon[][]): MapOverlay {
+  return createOverlay("track", createLineFeatures(lines), TRACK_LAYERS);
+}
+
+function createLineLayer(id: string, color: string, width: number): OverlayLayer {
+  return {
+    id,
+    type: "line",
+    layout: { "line-cap": "round", "line-join": "round" },
+    paint: { "line-color": color, "line-width": width },
+  };
+}
