@@ -29,10 +29,12 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 
 async function applyVariant(page: Page, variantName: VariantName): Promise<void> {
   const { viewport, insets, colorScheme } = VARIANTS[variantName];
+  await page.emulateMedia({ colorScheme });
+  // Chromium drops the media query's change event if a resize makes the page read the query in the same frame.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   const session = await page.context().newCDPSession(page);
   await session.send("Emulation.setSafeAreaInsetsOverride", { insets });
   await page.setViewportSize(viewport);
-  await page.emulateMedia({ colorScheme });
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   await page.waitForFunction(() =>
     [...window.previewPlatform.mountedMaps].every(
