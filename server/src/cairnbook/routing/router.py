@@ -24,7 +24,11 @@ TileCoordinate = Annotated[int, Path(ge=0, lt=TILES_PER_AXIS)]
 
 
 @router.post(
-    "/route", responses={422: {"model": RouteErrorBody}, **describe_errors(ErrorCode.BODY_TOO_LARGE)}
+    "/route",
+    responses={
+        422: {"model": RouteErrorBody, "description": "Invalid request or no route"},
+        **describe_errors(ErrorCode.BODY_TOO_LARGE),
+    },
 )
 async def find_route(
     route_request: RouteRequest, request: Request, engine: EngineDependency
