@@ -13,6 +13,7 @@ export const queryKeys = {
   zones: (cells: GridCell[]) => [...mapData, "zones", cells],
   pois: (cells: GridCell[]) => [...mapData, "pois", cells],
 
+  routes: [...records, "routes"],
   route: (routeId: string | null) => [...records, "route", routeId],
 
   hike: (hikeId: string) => [...records, "hike", hikeId],

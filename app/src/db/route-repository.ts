@@ -1,10 +1,21 @@
-import { and, eq } from "drizzle-orm";
+import { and, desc, eq, getTableColumns } from "drizzle-orm";
 
 import type { Database } from "@/types/database";
-import type { PlannedRoute, Unstamped } from "@/types/records";
+import type { PlannedRoute, RouteSummary, Unstamped } from "@/types/records";
 
 import { plannedRoutes } from "./schema/routes";
-import { isNotDeleted, saveRecord } from "./synced-records";
+import { deleteRecords, isNotDeleted, saveRecord, updateRecords } from "./synced-records";
+
+/** The newest route first. */
+export function listRoutes(db: Database): RouteSummary[] {
+  const { geometry, waypoints, challengingSegments, ...summaryColumns } = getTableColumns(plannedRoutes);
+  return db
+    .select(summaryColumns)
+    .from(plannedRoutes)
+    .where(isNotDeleted(plannedRoutes))
+    .orderBy(desc(plannedRoutes.createdAt), plannedRoutes.name)
+    .all();
+}
 
 export function findRoute(db: Database, routeId: string): PlannedRoute | null {
   const condition = and(eq(plannedRoutes.id, routeId), isNotDeleted(plannedRoutes));
@@ -13,4 +24,12 @@ export function findRoute(db: Database, routeId: string): PlannedRoute | null {
 
 export function saveRoute(db: Database, route: Unstamped<PlannedRoute>): void {
   saveRecord(db, plannedRoutes, route);
+}
+
+export function updateRoute(db: Database, routeId: string, changes: Partial<Unstamped<PlannedRoute>>): void {
+  updateRecords(db, plannedRoutes, eq(plannedRoutes.id, routeId), changes);
+}
+
+export function deleteRoute(db: Database, routeId: string): void {
+  deleteRecords(db, plannedRoutes, eq(plannedRoutes.id, routeId));
 }

@@ -52,6 +52,9 @@ export interface PlannedRoute extends SyncedRecord {
   createdAt: number;
 }
 
+/** A route as lists show it. */
+export type RouteSummary = Omit<PlannedRoute, "geometry" | "waypoints" | "challengingSegments">;
+
 export interface Hike extends SyncedRecord, TrackStatistics {
   name: string;
   status: "recording" | "paused" | "completed";
