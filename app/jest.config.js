@@ -16,6 +16,7 @@ const ESM_PACKAGES = [
   "jotai",
   "p-limit",
   "standard-navigation",
+  "uuid",
   "yocto-queue",
 ];
 
