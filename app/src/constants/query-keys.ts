@@ -17,4 +17,5 @@ export const queryKeys = {
   route: (routeId: string | null) => [...records, "route", routeId],
 
   hike: (hikeId: string) => [...records, "hike", hikeId],
+  climbedOsmIds: [...records, "climbedOsmIds"],
 } as const;

@@ -22,6 +22,21 @@ export function saveRecord<Table extends SyncedTable>(
     .run();
 }
 
+/**
+ * Inserts a record that the app derived by itself, unless its id exists as a record or tombstone. Its `updatedAt` is 0,
+ * so that any edit by the user, on any device, wins over it.
+ */
+export function insertDerivedRecord<Table extends SyncedTable>(
+  db: Database,
+  table: Table,
+  record: Unstamped<Table["$inferInsert"]>,
+): void {
+  db.insert<SyncedTable>(table)
+    .values({ ...record, updatedAt: 0, updatedBy: getDeviceId(db), deleted: false })
+    .onConflictDoNothing()
+    .run();
+}
+
 /** Changes the records that match `condition`; tombstones stay as they are. */
 export function updateRecords<Table extends SyncedTable>(
   db: Database,
@@ -35,6 +50,19 @@ export function updateRecords<Table extends SyncedTable>(
 /** Turns the records that match `condition` into tombstones. */
 export function deleteRecords(db: Database, table: SyncedTable, condition: SQL): void {
   applyChanges(db, table, condition, { deleted: true });
+}
+
+/** Turns the records and tombstones that match `condition` into tombstones with `blankValues` for their content. */
+export function eraseRecords<Table extends SyncedTable>(
+  db: Database,
+  table: Table,
+  condition: SQL,
+  blankValues: Partial<Unstamped<Table["$inferInsert"]>>,
+): void {
+  db.update<SyncedTable>(table)
+    .set({ ...blankValues, ...createStamp(db, table), deleted: true })
+    .where(condition)
+    .run();
 }
 
 export function isNotDeleted(table: SyncedTable): SQL {

@@ -1,10 +1,11 @@
 import { startConnectionMonitor } from "./connection/connection-monitor";
 import type { ServiceContext } from "./context";
+import { startSummitDetection } from "./summit/detection-job";
 
 /** Starts work that runs while the screens are mounted, and returns a function that stops it. */
 type BackgroundJob = (context: ServiceContext) => () => void;
 
-const BACKGROUND_JOBS: BackgroundJob[] = [startConnectionMonitor];
+const BACKGROUND_JOBS: BackgroundJob[] = [startConnectionMonitor, startSummitDetection];
 
 export function startBackgroundJobs(context: ServiceContext): () => void {
   const stopFunctions = BACKGROUND_JOBS.map((startJob) => startJob(context));

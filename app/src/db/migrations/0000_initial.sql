@@ -113,6 +113,10 @@ CREATE TABLE `ascent` (
 --> statement-breakpoint
 CREATE INDEX `ascent_summit_index` ON `ascent` (`summit_id`);--> statement-breakpoint
 CREATE INDEX `ascent_hike_index` ON `ascent` (`hike_id`);--> statement-breakpoint
+CREATE TABLE `summit_check` (
+	`hike_id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `summit` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,

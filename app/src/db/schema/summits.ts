@@ -23,3 +23,8 @@ export const ascents = sqliteTable(
   },
   (table) => [index("ascent_summit_index").on(table.summitId), index("ascent_hike_index").on(table.hikeId)],
 );
+
+/** Not synced: the hikes whose summits this device has detected. Detection is pending for every other hike. */
+export const summitChecks = sqliteTable("summit_check", {
+  hikeId: text().primaryKey(),
+});

@@ -6,7 +6,7 @@ import type { BoundingBox, LatLon } from "@/types/geo";
 import { calculateBounds, expandBounds } from "./bounds";
 import { getLongitudeScale, interpolatePosition } from "./distance";
 
-const DISTANCE_ACCURACY_M = 0.01;
+export const DISTANCE_ACCURACY_M = 0.01;
 
 /** The point of one line segment that is closest to a position. */
 export interface LineProjection {

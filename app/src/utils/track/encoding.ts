@@ -1,6 +1,6 @@
 import type { Track } from "@/types/geo";
 
-const UNITS_PER_DEGREE = 1e7;
+export const UNITS_PER_DEGREE = 1e7;
 const UNITS_PER_METER = 100;
 const UNITS_PER_MILLISECOND = 1;
 
