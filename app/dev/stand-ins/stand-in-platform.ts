@@ -1,13 +1,18 @@
 import type { Platform } from "@/platform/platform";
 
+import { FakeSystemSettings } from "./fake-system-settings";
 import { MemoryFileStorage } from "./memory-file-storage";
 import { MemoryKeyValueStorage } from "./memory-key-value-storage";
+import { SimulatedLocationProvider } from "./simulated-location-provider";
 import { SimulatedNetwork } from "./simulated-network";
 import { openMemoryDatabase } from "./sql-js-database";
 
 /** A platform whose parts can be inspected and steered. */
 export interface StandInPlatform extends Platform {
   connectivity: SimulatedNetwork;
+
+  location: SimulatedLocationProvider;
+  systemSettings: FakeSystemSettings;
 
   documents: MemoryFileStorage;
   cache: MemoryFileStorage;
@@ -20,6 +25,9 @@ export function createStandInPlatform(apiUrl: string, fetchResource: typeof fetc
     apiUrl,
     fetch: network.fetch,
     connectivity: network,
+
+    location: new SimulatedLocationProvider(),
+    systemSettings: new FakeSystemSettings(),
 
     openDatabase: openMemoryDatabase,
     settingsStorage: new MemoryKeyValueStorage(),

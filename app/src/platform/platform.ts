@@ -6,7 +6,9 @@ import type { Connectivity } from "./connectivity";
 import type { DatePickerProps } from "./date-picker";
 import type { FileStorage } from "./file-storage";
 import type { KeyValueStorage } from "./key-value-storage";
+import type { LocationProvider } from "./location-provider";
 import type { MapViewProps } from "./map-view";
+import type { SystemSettings } from "./system-settings";
 
 /** Everything through which the app touches the outside. The entry point creates it. */
 export interface Platform {
@@ -14,6 +16,9 @@ export interface Platform {
   apiUrl: string;
   fetch: typeof fetch;
   connectivity: Connectivity;
+
+  location: LocationProvider;
+  systemSettings: SystemSettings;
 
   openDatabase(): Promise<Database>;
   settingsStorage: KeyValueStorage;

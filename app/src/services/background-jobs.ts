@@ -1,11 +1,12 @@
 import { startConnectionMonitor } from "./connection/connection-monitor";
 import type { ServiceContext } from "./context";
+import { startLocationAccessMonitor } from "./location/access-monitor";
 import { startSummitDetection } from "./summit/detection-job";
 
 /** Starts work that runs while the screens are mounted, and returns a function that stops it. */
 type BackgroundJob = (context: ServiceContext) => () => void;
 
-const BACKGROUND_JOBS: BackgroundJob[] = [startConnectionMonitor, startSummitDetection];
+const BACKGROUND_JOBS: BackgroundJob[] = [startConnectionMonitor, startLocationAccessMonitor, startSummitDetection];
 
 export function startBackgroundJobs(context: ServiceContext): () => void {
   const stopFunctions = BACKGROUND_JOBS.map((startJob) => startJob(context));

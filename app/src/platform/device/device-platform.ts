@@ -1,11 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
 import { Paths } from "expo-file-system";
+import { Linking } from "react-native";
 
 import type { Platform } from "@/platform/platform";
 
 import { openExpoDatabase } from "./expo-database";
 import { ExpoFileStorage } from "./expo-file-storage";
+import { expoLocationProvider } from "./expo-location-provider";
 import { NativeDatePicker } from "./native-date-picker";
 import { NativeMapView } from "./native-map-view";
 
@@ -18,6 +20,9 @@ export function createDevicePlatform(apiUrl: string | undefined): Platform {
     apiUrl: apiUrl.replace(/\/+$/, ""),
     fetch,
     connectivity: { subscribe: (listener) => NetInfo.addEventListener(listener) },
+
+    location: expoLocationProvider,
+    systemSettings: { openAppSettings: () => Linking.openSettings() },
 
     openDatabase: openExpoDatabase,
     settingsStorage: AsyncStorage,

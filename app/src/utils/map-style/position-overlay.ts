@@ -1,0 +1,53 @@
+import type { Feature } from "geojson";
+
+import { OVERLAY_COLORS } from "@/constants/colors";
+import type { UserPosition } from "@/types/location";
+import type { MapOverlay, OverlayLayer } from "@/types/map";
+import { toCoordinates } from "@/utils/geo/coordinates";
+import { offsetPosition } from "@/utils/geo/direction";
+
+import { createOverlay, createPointFeature } from "./features";
+
+const CIRCLE_VERTEX_COUNT = 48;
+
+const LAYERS: OverlayLayer[] = [
+  {
+    id: "position-accuracy",
+    type: "fill",
+    filter: ["!", ["has", "isDot"]],
+    paint: { "fill-color": OVERLAY_COLORS.position, "fill-opacity": 0.14 },
+  },
+  {
+    id: "position-shadow",
+    type: "circle",
+    filter: ["has", "isDot"],
+    paint: { "circle-color": OVERLAY_COLORS.text, "circle-opacity": 0.35, "circle-radius": 15, "circle-blur": 0.6 },
+  },
+  {
+    id: "position-dot",
+    type: "circle",
+    filter: ["has", "isDot"],
+    paint: {
+      "circle-color": OVERLAY_COLORS.position,
+      "circle-radius": 7,
+      "circle-stroke-color": OVERLAY_COLORS.casing,
+      "circle-stroke-width": 3,
+    },
+  },
+];
+
+/** The user's position as a dot inside its accuracy circle. */
+export function createPositionOverlay(position: UserPosition | null): MapOverlay {
+  const features = position ? [createAccuracyCircle(position), createPointFeature(position, { isDot: true })] : [];
+  return createOverlay("position", features, LAYERS);
+}
+
+function createAccuracyCircle(center: UserPosition): Feature {
+  const ring = Array.from({ length: CIRCLE_VERTEX_COUNT }, (_, index) => {
+    const angle = (2 * Math.PI * index) / CIRCLE_VERTEX_COUNT;
+    return toCoordinates(
+      offsetPosition(center, center.accuracyM * Math.cos(angle), center.accuracyM * Math.sin(angle)),
+    );
+  });
+  return { type: "Feature", properties: {}, geometry: { type: "Polygon", coordinates: [[...ring, ring[0]]] } };
+}
