@@ -10,6 +10,7 @@ from dev.databases import create_temporary_database
 from dev.providers import create_dev_providers
 from dev.sample_region.importer import import_sample_region
 from dev.settings import create_dev_settings
+from tests.download_server import run_download_server
 
 hypothesis.settings.register_profile("seeded", derandomize=True, max_examples=50, deadline=None)
 hypothesis.settings.load_profile("seeded")
@@ -66,6 +67,14 @@ def upstream_client(upstream_settings, respx_mock):
     """A client of the API with the production upstream clients, whose requests go to `respx_mock`."""
     with TestClient(create_app(upstream_settings, create_providers(upstream_settings))) as client:
         yield client
+
+
+@pytest.fixture
+def download_server(settings, tmp_path):
+    """A local server that `settings` names as Geofabrik and as Copernicus."""
+    with run_download_server(tmp_path) as server:
+        settings.geofabrik_url = settings.copernicus_dem_url = HttpUrl(server.url)
+        yield server
 
 
 @pytest.fixture

@@ -1,11 +1,15 @@
 """Writes small OSM and DEM files, and imports them."""
 
+from datetime import timedelta
+
 import numpy as np
 import osmium
 import rasterio
 from rasterio.transform import from_bounds
+from sqlalchemy import update
 
 from cairnbook.bounding_box import BoundingBox
+from cairnbook.osm.models import Region
 from cairnbook.regions.importer import RegionSources, create_work_directory, import_region
 
 DEFAULT_BOUNDS = BoundingBox(9.0, 47.0, 9.1, 47.1)
@@ -38,3 +42,9 @@ def import_opl(engine, settings, opl, name="test", bounds=DEFAULT_BOUNDS, elevat
         osm_path = write_osm(directory / "region.osm.pbf", opl, bounds)
         dem_path = write_dem(directory / "dem.tif", elevations, bounds)
         import_region(engine, settings.data_directory, name, RegionSources(osm_path, [dem_path]))
+
+
+def backdate_regions(engine, days):
+    """Move the import time of all regions into the past."""
+    with engine.begin() as connection:
+        connection.execute(update(Region).values(imported_at=Region.imported_at - timedelta(days=days)))

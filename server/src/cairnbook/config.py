@@ -16,8 +16,8 @@ class Settings(BaseSettings):
     tile_cache_size_mb: int = Field(default=2048, ge=1)
     graph_cache_size_mb: int = Field(default=512, ge=0)
 
-    geofabrik_url: str = "https://download.geofabrik.de"
-    copernicus_dem_url: str = "https://copernicus-dem-30m.s3.amazonaws.com"
+    geofabrik_url: HttpUrl = HttpUrl("https://download.geofabrik.de")
+    copernicus_dem_url: HttpUrl = HttpUrl("https://copernicus-dem-30m.s3.amazonaws.com")
     region_max_age_days: int = Field(default=7, ge=1)
     redis_url: str | None = Field(default=None, pattern=r"^rediss?://")
     redis_key_prefix: str = "cairnbook:"

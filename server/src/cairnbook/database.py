@@ -11,12 +11,13 @@ from alembic.config import Config
 from alembic.runtime.migration import MigrationContext
 from alembic.script import ScriptDirectory
 from sqlalchemy import Connection, Engine, create_engine, event, make_url, text
-from sqlalchemy.exc import OperationalError, ProgrammingError
+from sqlalchemy.exc import ArgumentError, OperationalError, ProgrammingError
 from sqlalchemy.orm import DeclarativeBase
 
 from cairnbook.errors import OperatorError
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
+POSTGIS_EXTENSION_NAME = "postgis"
 CONNECT_TIMEOUT_S = 3
 # The pool has no overflow, since each new connection has to load PostGIS.
 POOL_SIZE = 10
@@ -40,7 +41,7 @@ def create_database_engine(database_url: str) -> Engine:
     """Create a psycopg engine for a plain `postgresql://` URL."""
     try:
         url = make_url(database_url)
-    except ValueError as error:
+    except ArgumentError as error:
         raise OperatorError(
             "DATABASE_URL must look like postgresql://user:password@host:5432/name."
         ) from error
@@ -107,14 +108,15 @@ def _disable_jit(connection: psycopg.Connection, _pool_entry: object) -> None:
 
 
 def _require_postgis_package(connection: Connection) -> None:
-    if not connection.scalar(text("SELECT true FROM pg_available_extensions WHERE name = 'postgis'")):
+    query = text("SELECT true FROM pg_available_extensions WHERE name = :name")
+    if not connection.scalar(query, {"name": POSTGIS_EXTENSION_NAME}):
         raise OperatorError("PostgreSQL has no PostGIS extension: install PostGIS on the database server.")
 
 
 def _enable_postgis(connection: Connection) -> None:
     _require_postgis_package(connection)
     try:
-        connection.execute(text("CREATE EXTENSION IF NOT EXISTS postgis"))
+        connection.execute(text(f"CREATE EXTENSION IF NOT EXISTS {POSTGIS_EXTENSION_NAME}"))
     except ProgrammingError as error:
         raise OperatorError(
             "The database role may not enable PostGIS: run `CREATE EXTENSION postgis` as a superuser."

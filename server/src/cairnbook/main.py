@@ -8,7 +8,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
-from cairnbook.config import Settings
+from cairnbook.config import Settings, load_settings
 from cairnbook.database import create_database_engine
 from cairnbook.errors import ErrorCode, describe_errors, register_error_handlers
 from cairnbook.health.router import router as health_router
@@ -119,3 +119,9 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
     for router in ROUTERS:
         app.include_router(router)
     return app
+
+
+def create_production_app() -> FastAPI:
+    """Create the API from the environment; uvicorn calls this once in each worker process."""
+    settings = load_settings()
+    return create_app(settings, create_providers(settings))

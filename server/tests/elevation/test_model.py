@@ -70,10 +70,10 @@ def test_grid_joins_adjacent_regions_and_is_nan_beyond_them(tmp_path, store_dem)
     )
 
     [row] = ElevationModel([west_path, east_path]).sample_grid(
-        np.array([9.099, 9.101, 9.21]), np.array([47.05])
+        np.array([9.05, 9.1, 9.15, 9.21]), np.array([47.05])
     )
 
-    assert row == pytest.approx([1000, 2000, np.nan], nan_ok=True)
+    assert row == pytest.approx([1000, 1500, 2000, np.nan], nan_ok=True)
 
 
 def test_finest_resolution_wins_where_regions_overlap(tmp_path, store_dem):

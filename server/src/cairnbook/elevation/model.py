@@ -1,15 +1,17 @@
 """One elevation mosaic over the DEM files of all regions."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from pathlib import Path
 
 import numpy as np
 import rasterio
 from numpy.typing import ArrayLike
 
-from cairnbook.elevation.raster import DemRaster, FloatArray
+from cairnbook.elevation.raster import DemRaster, FloatArray, Samples
+from cairnbook.mercator import unproject_positions
 
-MERCATOR_RADIUS_M = 6378137.0
+# The weight at a raster's outer corner; lower weights lie outside all rasters.
+MIN_KERNEL_WEIGHT = 0.25
 
 
 class ElevationModel:
@@ -28,13 +30,8 @@ class ElevationModel:
         """Return the elevation at each (lon, lat) pair of two arrays of equal shape."""
         flat_lons = np.asarray(lons, np.float64).ravel()
         flat_lats = np.asarray(lats, np.float64).ravel()
-        elevations = np.full(flat_lons.shape, np.nan)
-        for pyramid in self._pyramids:
-            is_missing = np.isnan(elevations)
-            if not is_missing.any():
-                break
-            elevations[is_missing] = pyramid[0].sample(flat_lons[is_missing], flat_lats[is_missing])
-        return elevations.reshape(np.shape(lons))
+        layers = (pyramid[0].sample(flat_lons, flat_lats) for pyramid in self._pyramids)
+        return _merge_layers(layers, flat_lons.shape).reshape(np.shape(lons))
 
     def sample_grid(self, lons: FloatArray, lats: FloatArray) -> FloatArray:
         """Return elevations with one row per item of `lats` and one column per item of `lons`.
@@ -42,14 +39,10 @@ class ElevationModel:
         A grid that is coarser than the DEM reads an averaged overview, which prevents aliasing.
         """
         spacing_degrees = float(np.ptp(lons)) / max(len(lons) - 1, 1)
-        elevations = np.full((len(lats), len(lons)), np.nan)
-        for pyramid in self._pyramids:
-            is_missing = np.isnan(elevations)
-            if not is_missing.any():
-                break
-            raster = _select_level(pyramid, spacing_degrees)
-            np.copyto(elevations, raster.sample_grid(lons, lats), where=is_missing)
-        return elevations
+        layers = (
+            _select_level(pyramid, spacing_degrees).sample_grid(lons, lats) for pyramid in self._pyramids
+        )
+        return _merge_layers(layers, (len(lats), len(lons)))
 
     def read_mercator_grid(
         self, bounds_m: tuple[float, float, float, float], width: int, height: int
@@ -58,9 +51,24 @@ class ElevationModel:
         min_x, min_y, max_x, max_y = bounds_m
         xs = min_x + (np.arange(width) + 0.5) * (max_x - min_x) / width
         ys = max_y - (np.arange(height) + 0.5) * (max_y - min_y) / height
-        lons = np.degrees(xs / MERCATOR_RADIUS_M)
-        lats = np.degrees(np.arctan(np.sinh(ys / MERCATOR_RADIUS_M)))
-        return self.sample_grid(lons, lats)
+        return self.sample_grid(*unproject_positions(xs, ys))
+
+
+def _merge_layers(layers: Iterable[Samples | None], shape: tuple[int, ...]) -> FloatArray:
+    """Take each position's first sample of full weight, or else the weighted mean of its samples.
+
+    The mean completes the bilinear interpolation across the seam between adjacent rasters.
+    """
+    weighted_sums, total_weights = np.zeros(shape), np.zeros(shape)
+    for elevations, weights in filter(None, layers):
+        is_needed = (total_weights < 1) & ~np.isnan(elevations)
+        is_complete = is_needed & (weights == 1)
+        if is_complete.all():
+            return elevations
+        weighted_sums[is_complete] = total_weights[is_complete] = 0
+        np.add(weighted_sums, elevations * weights, out=weighted_sums, where=is_needed)
+        np.add(total_weights, weights, out=total_weights, where=is_needed)
+    return weighted_sums / np.where(total_weights >= MIN_KERNEL_WEIGHT, total_weights, np.nan)
 
 
 def _open_pyramid(path: Path) -> list[DemRaster]:

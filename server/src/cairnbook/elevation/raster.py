@@ -15,6 +15,16 @@ FloatArray = NDArray[np.float64]
 SAMPLE_WINDOW_SIZE = 1024
 
 
+class Samples(NamedTuple):
+    """Elevations, each with the share of its bilinear kernel that lies within the raster.
+
+    A weight is 1 between pixel centres, and falls to 0 half a pixel beyond the raster's edge.
+    """
+
+    elevations: FloatArray
+    weights: FloatArray
+
+
 class _AxisInterpolation(NamedTuple):
     """Along one axis: the pixel range to read, and each position's neighbours within that range."""
 
@@ -30,17 +40,19 @@ class DemRaster:
     def __init__(self, dataset: DatasetReader) -> None:
         self._dataset = dataset
         self._lock = threading.Lock()
-        self._height, self._width = self._dataset.shape
-        self.bounds = BoundingBox(*self._dataset.bounds)
-        self.pixel_width_degrees: float = self._dataset.res[0]
-        self.pixel_height_degrees: float = self._dataset.res[1]
+        self._height, self._width = dataset.shape
+        self.bounds = BoundingBox(*dataset.bounds)
+        self.pixel_width_degrees: float = dataset.res[0]
+        self.pixel_height_degrees: float = dataset.res[1]
 
-    def sample(self, lons: FloatArray, lats: FloatArray) -> FloatArray:
-        """Interpolate at each (lon, lat) pair of two 1-D arrays; NaN outside the raster."""
-        columns, is_column_inside = self._locate_columns(lons)
-        rows, is_row_inside = self._locate_rows(lats)
+    def sample(self, lons: FloatArray, lats: FloatArray) -> Samples | None:
+        """Interpolate at each (lon, lat) pair of two 1-D arrays. Return None if all lie outside."""
+        columns, rows = self._calculate_offsets(lons, lats)
+        weights = _calculate_edge_weights(columns, self._width) * _calculate_edge_weights(rows, self._height)
+        inside = np.flatnonzero(weights > 0)
+        if inside.size == 0:
+            return None
         elevations = np.full(len(lons), np.nan)
-        inside = np.flatnonzero(is_column_inside & is_row_inside)
         window_keys = rows[inside] // SAMPLE_WINDOW_SIZE * self._width + columns[inside] // SAMPLE_WINDOW_SIZE
         for window_key in np.unique(window_keys):
             indexes = inside[window_keys == window_key]
@@ -50,38 +62,43 @@ class DemRaster:
             north = _interpolate(pixels[y.lower, x.lower], pixels[y.lower, x.upper], x.upper_weight)
             south = _interpolate(pixels[y.upper, x.lower], pixels[y.upper, x.upper], x.upper_weight)
             elevations[indexes] = _interpolate(north, south, y.upper_weight)
-        return elevations
+        return Samples(elevations, weights)
 
-    def sample_grid(self, lons: FloatArray, lats: FloatArray) -> FloatArray:
-        """Interpolate at each combination of `lats` (rows) and `lons` (columns); NaN outside the raster."""
-        columns, is_column_inside = self._locate_columns(lons)
-        rows, is_row_inside = self._locate_rows(lats)
+    def sample_grid(self, lons: FloatArray, lats: FloatArray) -> Samples | None:
+        """Interpolate at `lats` (rows) by `lons` (columns). Return None if the whole grid lies outside."""
+        columns, rows = self._calculate_offsets(lons, lats)
+        column_weights = _calculate_edge_weights(columns, self._width)
+        row_weights = _calculate_edge_weights(rows, self._height)
+        is_column_inside, is_row_inside = column_weights > 0, row_weights > 0
+        if not (is_column_inside.any() and is_row_inside.any()):
+            return None
+        x = _prepare_interpolation(columns[is_column_inside], self._width)
+        y = _prepare_interpolation(rows[is_row_inside], self._height)
+        pixels = self._read_pixels(x, y)
+        resampled_rows = _interpolate(pixels[:, x.lower], pixels[:, x.upper], x.upper_weight)
         elevations = np.full((len(lats), len(lons)), np.nan)
-        if is_column_inside.any() and is_row_inside.any():
-            x = _prepare_interpolation(columns[is_column_inside], self._width)
-            y = _prepare_interpolation(rows[is_row_inside], self._height)
-            pixels = self._read_pixels(x, y)
-            resampled_rows = _interpolate(pixels[:, x.lower], pixels[:, x.upper], x.upper_weight)
-            elevations[np.ix_(is_row_inside, is_column_inside)] = _interpolate(
-                resampled_rows[y.lower], resampled_rows[y.upper], y.upper_weight[:, np.newaxis]
-            )
-        return elevations
+        elevations[np.ix_(is_row_inside, is_column_inside)] = _interpolate(
+            resampled_rows[y.lower], resampled_rows[y.upper], y.upper_weight[:, np.newaxis]
+        )
+        return Samples(elevations, np.outer(row_weights, column_weights))
 
-    def _locate_columns(self, lons: FloatArray) -> tuple[FloatArray, NDArray[np.bool_]]:
+    def _calculate_offsets(self, lons: FloatArray, lats: FloatArray) -> tuple[FloatArray, FloatArray]:
+        """Return the distances in pixels from the western and the northern edge."""
         columns = (lons - self.bounds.west) / self.pixel_width_degrees
-        return columns, (columns >= 0) & (columns <= self._width)
-
-    def _locate_rows(self, lats: FloatArray) -> tuple[FloatArray, NDArray[np.bool_]]:
         rows = (self.bounds.north - lats) / self.pixel_height_degrees
-        return rows, (rows >= 0) & (rows <= self._height)
+        return columns, rows
 
     def _read_pixels(self, x: _AxisInterpolation, y: _AxisInterpolation) -> FloatArray:
         with self._lock:
             return np.asarray(self._dataset.read(1, window=(y.pixel_range, x.pixel_range)), np.float64)
 
 
+def _calculate_edge_weights(offsets: FloatArray, pixel_count: int) -> FloatArray:
+    return np.clip(np.minimum(offsets, pixel_count - offsets) + 0.5, 0, 1)
+
+
 def _prepare_interpolation(offsets: FloatArray, pixel_count: int) -> _AxisInterpolation:
-    """Find the pixel centres on both sides of `offsets`, which count pixels from the raster's edge."""
+    """Find the pixel centres on both sides of `offsets`."""
     centres = np.clip(offsets - 0.5, 0, pixel_count - 1)
     lower = np.floor(centres).astype(np.intp)
     upper = np.ceil(centres).astype(np.intp)

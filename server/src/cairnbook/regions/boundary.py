@@ -31,15 +31,14 @@ def find_boundary(extract: OsmExtract) -> BaseGeometry:
     return shapely.union_all(outlines).intersection(box) if outlines else box
 
 
-def get_supported_bounds(boundary: BaseGeometry) -> BoundingBox:
-    """Return the envelope of `boundary`, unless the region crosses the antimeridian."""
+def check_longitude_span(boundary: BaseGeometry) -> None:
+    """Refuse a region that crosses the antimeridian, since its DEM would span the globe."""
     bounds = BoundingBox(*boundary.bounds)
     if bounds.east - bounds.west > MAX_LONGITUDE_SPAN_DEGREES:
         raise OperatorError(
             f"The region spans over {MAX_LONGITUDE_SPAN_DEGREES}° of longitude or crosses the antimeridian: "
             "cut it with `osmium extract --set-bounds` and import each part."
         )
-    return bounds
 
 
 def _find_bounds(extract: OsmExtract) -> BoundingBox:

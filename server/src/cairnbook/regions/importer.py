@@ -24,7 +24,7 @@ from cairnbook.osm.context import ImportContext
 from cairnbook.osm.extract import create_empty_extract, open_extract
 from cairnbook.osm.models import Region
 from cairnbook.osm.rows import release_region_rows
-from cairnbook.regions.boundary import find_boundary, get_supported_bounds
+from cairnbook.regions.boundary import check_longitude_span, find_boundary
 from cairnbook.regions.steps import IMPORT_STEPS
 
 REGION_NAME_PATTERN = re.compile(r"\w.{0,99}")
@@ -50,6 +50,9 @@ def import_region(
         raise OperatorError(
             "NAME must start with a letter or digit, and be one line of at most 100 characters."
         )
+    for path in (sources.osm_path, *sources.dem_paths):
+        if not path.is_file():
+            raise OperatorError(f"{path} does not exist or is not a file.")
     import_id = uuid.uuid4()
     with (
         _connect_exclusively(engine) as connection,
@@ -57,7 +60,8 @@ def import_region(
         open_extract(sources.osm_path, work_directory) as extract,
     ):
         boundary = sources.boundary or find_boundary(extract)
-        bounds = get_supported_bounds(boundary)
+        check_longitude_span(boundary)
+        bounds = BoundingBox(*boundary.bounds)
         replaced_import_ids = connection.scalars(select(Region.import_id).where(Region.name == name)).all()
         try:
             convert_dem(sources.dem_paths, bounds, get_dem_path(data_directory, import_id), progress)
