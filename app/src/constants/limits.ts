@@ -1,3 +1,6 @@
 export const MAX_NAME_LENGTH = 120;
 
 export const OFF_ROUTE_THRESHOLD_M = { min: 50, max: 200, default: 100 } as const;
+
+export const MAX_WAYPOINT_COUNT = 50;
+export const MAX_ROUTE_DISTANCE_M = 300_000;

@@ -15,6 +15,7 @@ from cairnbook.routing.statistics import calculate_ascent_and_descent, find_chal
 
 # A position is a fractional index into the graph's points. Rounding keeps a snap to a vertex exact.
 POSITION_DECIMALS = 3
+ELEVATION_STEPS_PER_METRE = 10
 
 
 def create_route_response(
@@ -27,9 +28,10 @@ def create_route_response(
     last_traversals = np.cumsum([len(leg) for leg in legs]) - 1
     waypoint_indexes = [0, *np.cumsum(segment_counts)[last_traversals].tolist()]
 
-    lats = _interpolate_values(graph.point_lats, positions).round() / UNITS_PER_DEGREE
-    lons = _interpolate_values(graph.point_lons, positions).round() / UNITS_PER_DEGREE
-    elevations_m = _interpolate_values(graph.point_elevations_m, positions).round(1)
+    lats = _round_half_up(_interpolate_values(graph.point_lats, positions)) / UNITS_PER_DEGREE
+    lons = _round_half_up(_interpolate_values(graph.point_lons, positions)) / UNITS_PER_DEGREE
+    elevations_m = _interpolate_values(graph.point_elevations_m, positions)
+    elevations_m = _round_half_up(elevations_m * ELEVATION_STEPS_PER_METRE) / ELEVATION_STEPS_PER_METRE
     distances_m = accumulate_distances_m(lats, lons)
     ascent_m, descent_m = calculate_ascent_and_descent(elevations_m)
     return RouteResponse(
@@ -76,6 +78,11 @@ def _interpolate_values(values: IntArray | FloatArray, positions: FloatArray) ->
     lower_values = values[np.floor(positions).astype(np.int64)].astype(np.float64)
     upper_values = values[np.ceil(positions).astype(np.int64)]
     return lower_values + (upper_values - lower_values) * (positions % 1)
+
+
+def _round_half_up(values: FloatArray) -> FloatArray:
+    """Round as the app's `Math.round` does; NumPy rounds half to even."""
+    return np.floor(values + 0.5)
 
 
 def _create_geometry(lats: FloatArray, lons: FloatArray, elevations_m: FloatArray) -> list[RoutePoint]:

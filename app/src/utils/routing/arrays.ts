@@ -1,0 +1,20 @@
+/** The first item with the lowest value. `items` must not be empty. */
+export function findMinimum<Item>(items: Item[], getValue: (item: Item) => number): Item {
+  return items.reduce((minimum, item) => (getValue(item) < getValue(minimum) ? item : minimum));
+}
+
+export function sumValues<Item>(items: Item[], getValue: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}
+
+/** The half-open index range of each run of equal `values`. */
+export function findRuns(values: unknown[]): { startIdx: number; endIdx: number }[] {
+  const runs = [];
+  let startIdx = 0;
+  for (let endIdx = 1; endIdx <= values.length; endIdx++) {
+    if (endIdx < values.length && values[endIdx] === values[startIdx]) continue;
+    runs.push({ startIdx, endIdx });
+    startIdx = endIdx;
+  }
+  return runs;
+}
