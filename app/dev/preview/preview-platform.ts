@@ -8,6 +8,7 @@ import { BrowserDatabase } from "./browser-database";
 import { BrowserDatePicker } from "./browser-date-picker";
 import { BrowserFileStorage } from "./browser-file-storage";
 import { BrowserMapView, mountedMaps } from "./browser-map-view";
+import { BrowserPhotoPicker } from "./browser-photo-picker";
 import { configureMapLibre } from "./maplibre-setup";
 
 const AIRPLANE_MODE_KEY = "preview.airplaneMode";
@@ -44,6 +45,8 @@ export function createPreviewPlatform(apiUrl: string): PreviewPlatform {
 
     documents,
     cache,
+
+    photoPicker: new BrowserPhotoPicker(),
 
     MapView: BrowserMapView,
 

@@ -1,5 +1,6 @@
 import type { Platform } from "@/platform/platform";
 
+import { FakePhotoPicker } from "./fake-photo-picker";
 import { FakeSystemSettings } from "./fake-system-settings";
 import { MemoryFileStorage } from "./memory-file-storage";
 import { MemoryKeyValueStorage } from "./memory-key-value-storage";
@@ -16,6 +17,8 @@ export interface StandInPlatform extends Platform {
 
   documents: MemoryFileStorage;
   cache: MemoryFileStorage;
+
+  photoPicker: FakePhotoPicker;
 }
 
 /** Stand-ins that need neither a phone nor a browser. Tests and benchmarks use them as they are. */
@@ -34,6 +37,8 @@ export function createStandInPlatform(apiUrl: string, fetchResource: typeof fetc
 
     documents: new MemoryFileStorage("documents"),
     cache: new MemoryFileStorage("cache"),
+
+    photoPicker: new FakePhotoPicker(),
 
     MapView: () => null,
 

@@ -8,6 +8,7 @@ import type { FileStorage } from "./file-storage";
 import type { KeyValueStorage } from "./key-value-storage";
 import type { LocationProvider } from "./location-provider";
 import type { MapViewProps } from "./map-view";
+import type { PhotoPicker } from "./photo-picker";
 import type { SystemSettings } from "./system-settings";
 
 /** Everything through which the app touches the outside. The entry point creates it. */
@@ -27,6 +28,8 @@ export interface Platform {
   documents: FileStorage;
   /** Temporary files, which the system may delete. */
   cache: FileStorage;
+
+  photoPicker: PhotoPicker;
 
   MapView: ComponentType<MapViewProps>;
 

@@ -1,12 +1,18 @@
 import { startConnectionMonitor } from "./connection/connection-monitor";
 import type { ServiceContext } from "./context";
 import { startLocationAccessMonitor } from "./location/access-monitor";
+import { startPhotoRecovery } from "./photo/add-photos";
 import { startSummitDetection } from "./summit/detection-job";
 
 /** Starts work that runs while the screens are mounted, and returns a function that stops it. */
 type BackgroundJob = (context: ServiceContext) => () => void;
 
-const BACKGROUND_JOBS: BackgroundJob[] = [startConnectionMonitor, startLocationAccessMonitor, startSummitDetection];
+const BACKGROUND_JOBS: BackgroundJob[] = [
+  startConnectionMonitor,
+  startLocationAccessMonitor,
+  startPhotoRecovery,
+  startSummitDetection,
+];
 
 export function startBackgroundJobs(context: ServiceContext): () => void {
   const stopFunctions = BACKGROUND_JOBS.map((startJob) => startJob(context));

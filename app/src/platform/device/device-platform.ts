@@ -8,6 +8,7 @@ import type { Platform } from "@/platform/platform";
 import { openExpoDatabase } from "./expo-database";
 import { ExpoFileStorage } from "./expo-file-storage";
 import { expoLocationProvider } from "./expo-location-provider";
+import { expoPhotoPicker } from "./expo-photo-picker";
 import { NativeDatePicker } from "./native-date-picker";
 import { NativeMapView } from "./native-map-view";
 
@@ -29,6 +30,8 @@ export function createDevicePlatform(apiUrl: string | undefined): Platform {
 
     documents: new ExpoFileStorage(Paths.document),
     cache: new ExpoFileStorage(Paths.cache),
+
+    photoPicker: expoPhotoPicker,
 
     MapView: NativeMapView,
 

@@ -1,0 +1,21 @@
+import type { hike as en } from "@/i18n/en/hike";
+
+export const hike: typeof en = {
+  detailTitle: "Tour",
+  reviewTitle: "Rückblick",
+  savedToArchive: "Im Archiv gespeichert",
+  sources: { recorded: "Aufgezeichnet", gpx: "Importiert", community: "Aus einem Tourenbericht" },
+  stats: { movingTime: "Gehzeit", totalTime: "Gesamtzeit", maxElevation: "Max. Höhe" },
+  rename: "Tour umbenennen",
+  notes: { title: "Notizen", placeholder: "Wetter, Begleitung, Tipps fürs nächste Mal …" },
+  trackMissing: "Der vollständige Track ist noch nicht auf diesem Telefon. Er kommt mit der nächsten Synchronisierung.",
+  planAgain: "Noch einmal planen",
+  delete: {
+    action: "Tour löschen",
+    title: "Diese Tour löschen?",
+    message:
+      "„{{name}}“ wird samt Track, Notizen, Fotos und Besteigungen gelöscht. Das lässt sich nicht rückgängig machen.",
+    done: "Tour gelöscht",
+  },
+  missing: "Diese Tour wurde gelöscht",
+};

@@ -1,0 +1,31 @@
+export const photo = {
+  title: "Photos",
+  add: "Add photos",
+  take: "Take a photo",
+  pick: "Choose from library",
+  empty: "Photos you add appear here, and on the map where you took them.",
+  adding: "Adding photo {{number}} of {{total}}…",
+  addFailed_one: "One photo could not be added. It may be damaged, or the phone may be full.",
+  addFailed_other: "{{count}} photos could not be added. They may be damaged, or the phone may be full.",
+  openFailed: {
+    camera: "The camera could not be opened. Try again.",
+    library: "The photos could not be loaded. Those kept in the cloud need a connection.",
+  },
+  cameraDenied: {
+    title: "Camera access is off",
+    message: "Allow Cairnbook to use the camera in Settings. You can still add photos from your library.",
+  },
+  position: "Photo {{number}} of {{total}}",
+  more_one: "One more photo",
+  more_other: "{{count}} more photos",
+  previous: "Previous photo",
+  next: "Next photo",
+  caption: "Caption",
+  captionPlaceholder: "Add a caption",
+  showOnMap: "Show on map",
+  delete: {
+    action: "Delete photo",
+    title: "Delete this photo?",
+    message: "It is deleted from Cairnbook. If it came from your library, the original stays there.",
+  },
+};
