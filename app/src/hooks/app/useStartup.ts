@@ -9,6 +9,7 @@ import { useEffect, useState } from "react";
 import type { Platform } from "@/platform/platform";
 import type { ServiceContext } from "@/services/context";
 import { loadServiceContext } from "@/services/load-context";
+import { installGlyphs } from "@/services/map/glyphs";
 
 const FONT_ASSETS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, ...MaterialCommunityIcons.font };
 
@@ -23,7 +24,9 @@ export function useStartup(platform: Platform): Startup {
       hideSplashScreen();
       return;
     }
-    Promise.all([loadServiceContext(platform), loadFonts(FONT_ASSETS)]).then(
+    // A full disk must not keep the app from opening; the next launch repeats the installation.
+    const glyphInstallation = installGlyphs(platform.documents).catch(() => undefined);
+    Promise.all([loadServiceContext(platform), loadFonts(FONT_ASSETS), glyphInstallation]).then(
       ([context]) => setStartup({ state: "ready", context }),
       () => setStartup({ state: "failed", retry: () => setStartup({ state: "loading" }) }),
     );

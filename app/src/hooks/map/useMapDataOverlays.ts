@@ -1,6 +1,8 @@
 import { useMemo } from "react";
 
 import { useViewportData } from "@/hooks/map-data/useViewportData";
+import { useSetting } from "@/hooks/settings/useSetting";
+import { useClimbedOsmIds } from "@/hooks/summit/useClimbedOsmIds";
 import { POIS, ZONES } from "@/services/map-data/datasets";
 import type { MapOverlay, MapViewport } from "@/types/map";
 import type { IsoDate } from "@/types/records";
@@ -14,8 +16,10 @@ export function useMapDataOverlays(
 ): { zones: MapOverlay; pois: MapOverlay } {
   const zones = useViewportData(ZONES, viewport)?.items;
   const pois = useViewportData(POIS, viewport)?.items;
+  const units = useSetting("units");
+  const climbedOsmIds = useClimbedOsmIds();
   return {
     zones: useMemo(() => createZoneOverlay(zones ?? [], date), [zones, date]),
-    pois: useMemo(() => createPoiOverlay(pois ?? []), [pois]),
+    pois: useMemo(() => createPoiOverlay(pois ?? [], units, climbedOsmIds), [pois, units, climbedOsmIds]),
   };
 }

@@ -4,12 +4,18 @@ import { useMemo } from "react";
 import { useServiceContext } from "@/hooks/app/useServiceContext";
 import { useIsOnline } from "@/hooks/connection/useIsOnline";
 import { useSetting } from "@/hooks/settings/useSetting";
+import { getGlyphsUrl } from "@/services/map/glyphs";
 import { createMapStyle } from "@/utils/map-style/map-style";
 
 /** A source has one URL template, so the whole style switches between the server's tiles and the downloaded ones. */
 export function useMapStyle(): StyleSpecification {
   const { apiUrl, documents } = useServiceContext().platform;
   const { relief, slope } = useSetting("mapLayers");
+  const units = useSetting("units");
+  const glyphsUrl = getGlyphsUrl(documents);
   const tilesUrl = useIsOnline() ? `${apiUrl}/tiles` : `${documents.rootUrl}tiles`;
-  return useMemo(() => createMapStyle({ tilesUrl, relief, slope }), [tilesUrl, relief, slope]);
+  return useMemo(
+    () => createMapStyle({ tilesUrl, glyphsUrl, units, relief, slope }),
+    [tilesUrl, glyphsUrl, units, relief, slope],
+  );
 }

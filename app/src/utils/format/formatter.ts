@@ -5,7 +5,7 @@ const METERS_PER_FOOT = 0.3048;
 const METERS_PER_MILE = 1609.344;
 const NO_BREAK_SPACE = "\u00A0";
 
-const UNITS = {
+export const UNITS = {
   metric: { short: "m", shortInM: 1, long: "km", longInM: 1000, speed: "km/h" },
   imperial: { short: "ft", shortInM: METERS_PER_FOOT, long: "mi", longInM: METERS_PER_MILE, speed: "mph" },
 };

@@ -8,11 +8,24 @@ import { createLineFeatures, createOverlay } from "./features";
 const ROUTE_WIDTH = 5;
 const TRACK_WIDTH = 4;
 const CASING_WIDTH = 3;
+const ARROW_SPACING = 56;
 
 const ROUTE_LAYERS: OverlayLayer[] = [
   createLineLayer("route-casing", OVERLAY_COLORS.casing, ROUTE_WIDTH + CASING_WIDTH),
   createLineLayer("route-line", OVERLAY_COLORS.route, ROUTE_WIDTH),
   { ...createLineLayer("route-challenge", OVERLAY_COLORS.challenge, ROUTE_WIDTH), filter: ["has", "isChallenging"] },
+  {
+    id: "route-direction",
+    type: "symbol",
+    filter: ["!", ["has", "isChallenging"]],
+    layout: {
+      "symbol-placement": "line",
+      "symbol-spacing": ARROW_SPACING,
+      "icon-image": "route-arrow",
+      "icon-allow-overlap": true,
+      "icon-ignore-placement": true,
+    },
+  },
 ];
 
 const TRACK_LAYERS: OverlayLayer[] = [

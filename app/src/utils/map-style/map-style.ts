@@ -1,30 +1,47 @@
 import type { StyleSpecification } from "@maplibre/maplibre-react-native";
 
-import { MAP_COLORS } from "@/constants/map-colors";
+import type { UnitSystem } from "@/types/settings";
+
+import { createLabelLayers } from "./layers/label-layers";
+import { BORDER_LAYERS, BUILDING_LAYER, CLIFF_LAYERS, LAND_COVER_LAYERS } from "./layers/land-layers";
+import { ROAD_LAYERS } from "./layers/road-layers";
+import { CONTOUR_LAYER, COVERAGE_LAYERS, createReliefLayer, createSlopeLayer } from "./layers/terrain-layers";
+import { TRAIL_LAYERS } from "./layers/trail-layers";
+import { WATER_LAYERS } from "./layers/water-layers";
 
 interface MapStyleOptions {
+  /** Root of `{layer}/{z}/{x}/{y}`, on the server or in the app's documents. */
   tilesUrl: string;
+  /** Root of `{fontstack}/{range}.pbf`. */
+  glyphsUrl: string;
+  units: UnitSystem;
   relief: boolean;
   slope: boolean;
 }
 
-export function createMapStyle({ tilesUrl, relief, slope }: MapStyleOptions): StyleSpecification {
+export function createMapStyle({ tilesUrl, glyphsUrl, units, relief, slope }: MapStyleOptions): StyleSpecification {
+  const getTileUrls = (layer: string) => [`${tilesUrl}/${layer}/{z}/{x}/{y}`];
   return {
     version: 8,
+    glyphs: `${glyphsUrl}/{fontstack}/{range}.pbf`,
     sources: {
-      terrain: {
-        type: "raster-dem",
-        tiles: [`${tilesUrl}/terrain/{z}/{x}/{y}`],
-        encoding: "terrarium",
-        tileSize: 256,
-        maxzoom: 13,
-      },
-      slope: { type: "raster", tiles: [`${tilesUrl}/slope/{z}/{x}/{y}`], tileSize: 256, maxzoom: 14 },
+      base: { type: "vector", tiles: getTileUrls("base"), maxzoom: 14 },
+      terrain: { type: "raster-dem", tiles: getTileUrls("terrain"), encoding: "terrarium", tileSize: 256, maxzoom: 13 },
+      slope: { type: "raster", tiles: getTileUrls("slope"), tileSize: 256, maxzoom: 14 },
     },
     layers: [
-      { id: "ground", type: "background", paint: { "background-color": MAP_COLORS.ground } },
-      { id: "relief", type: "hillshade", source: "terrain", layout: { visibility: relief ? "visible" : "none" } },
-      { id: "slope", type: "raster", source: "slope", layout: { visibility: slope ? "visible" : "none" } },
+      ...LAND_COVER_LAYERS,
+      createReliefLayer(relief),
+      CONTOUR_LAYER,
+      ...COVERAGE_LAYERS,
+      createSlopeLayer(slope),
+      ...CLIFF_LAYERS,
+      ...WATER_LAYERS,
+      ...BORDER_LAYERS,
+      BUILDING_LAYER,
+      ...ROAD_LAYERS,
+      ...TRAIL_LAYERS,
+      ...createLabelLayers(units),
     ],
   };
 }
