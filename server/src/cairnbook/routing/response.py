@@ -82,7 +82,8 @@ def _interpolate_values(values: IntArray | FloatArray, positions: FloatArray) ->
 
 def _round_half_up(values: FloatArray) -> FloatArray:
     """Round as the app's `Math.round` does; NumPy rounds half to even."""
-    return np.floor(values + 0.5)
+    rounded_values: FloatArray = np.floor(values + 0.5)
+    return rounded_values
 
 
 def _create_geometry(lats: FloatArray, lons: FloatArray, elevations_m: FloatArray) -> list[RoutePoint]:
