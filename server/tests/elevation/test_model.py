@@ -31,7 +31,7 @@ def test_sample_interpolates_between_pixel_centres_in_all_windows(plane, monkeyp
 
 
 def test_sample_is_nan_outside_the_dem(plane):
-    assert np.isnan(plane.sample([8.99, 9.05, np.nan], [47.05, 47.11, 47.05])).all()
+    assert np.isnan(plane.sample([8.9999, 9.05, np.nan], [47.05, 47.1001, 47.05])).all()
 
 
 def test_sample_is_nan_without_any_dem():

@@ -10,8 +10,8 @@ from numpy.typing import ArrayLike
 from cairnbook.elevation.raster import DemRaster, FloatArray, Samples
 from cairnbook.mercator import unproject_positions
 
-# The weight at a raster's outer corner; lower weights lie outside all rasters.
-MIN_KERNEL_WEIGHT = 0.25
+# Positions with a lower total weight lie outside all rasters.
+RASTER_EDGE_WEIGHT = 0.5
 
 
 class ElevationModel:
@@ -68,7 +68,7 @@ def _merge_layers(layers: Iterable[Samples | None], shape: tuple[int, ...]) -> F
         weighted_sums[is_complete] = total_weights[is_complete] = 0
         np.add(weighted_sums, elevations * weights, out=weighted_sums, where=is_needed)
         np.add(total_weights, weights, out=total_weights, where=is_needed)
-    return weighted_sums / np.where(total_weights >= MIN_KERNEL_WEIGHT, total_weights, np.nan)
+    return weighted_sums / np.where(total_weights >= RASTER_EDGE_WEIGHT, total_weights, np.nan)
 
 
 def _open_pyramid(path: Path) -> list[DemRaster]:

@@ -16,9 +16,9 @@ SAMPLE_WINDOW_SIZE = 1024
 
 
 class Samples(NamedTuple):
-    """Elevations, each with the share of its bilinear kernel that lies within the raster.
+    """Elevations, each with a weight for blending with an adjacent raster.
 
-    A weight is 1 between pixel centres, and falls to 0 half a pixel beyond the raster's edge.
+    A weight is 1 between pixel centres, 0.5 on the raster's edge and 0 half a pixel beyond it.
     """
 
     elevations: FloatArray
@@ -48,7 +48,9 @@ class DemRaster:
     def sample(self, lons: FloatArray, lats: FloatArray) -> Samples | None:
         """Interpolate at each (lon, lat) pair of two 1-D arrays. Return None if all lie outside."""
         columns, rows = self._calculate_offsets(lons, lats)
-        weights = _calculate_edge_weights(columns, self._width) * _calculate_edge_weights(rows, self._height)
+        weights = np.minimum(
+            _calculate_edge_weights(columns, self._width), _calculate_edge_weights(rows, self._height)
+        )
         inside = np.flatnonzero(weights > 0)
         if inside.size == 0:
             return None
@@ -80,7 +82,7 @@ class DemRaster:
         elevations[np.ix_(is_row_inside, is_column_inside)] = _interpolate(
             resampled_rows[y.lower], resampled_rows[y.upper], y.upper_weight[:, np.newaxis]
         )
-        return Samples(elevations, np.outer(row_weights, column_weights))
+        return Samples(elevations, np.minimum.outer(row_weights, column_weights))
 
     def _calculate_offsets(self, lons: FloatArray, lats: FloatArray) -> tuple[FloatArray, FloatArray]:
         """Return the distances in pixels from the western and the northern edge."""

@@ -76,6 +76,7 @@ def _stage_rows(
 ) -> TableClause:
     """Copy `rows` into a temporary table."""
     column_names = [item.name for item in columns]
+    key_list = sql.SQL(", ").join(sql.Identifier(key.name) for key in target.primary_key)
     create_statement = sql.SQL("CREATE TEMPORARY TABLE {} AS SELECT {} FROM {} WITH NO DATA").format(
         sql.Identifier(STAGING_TABLE_NAME),
         sql.SQL(", ").join(map(sql.Identifier, column_names)),
@@ -90,7 +91,7 @@ def _stage_rows(
             with cursor.copy(f"COPY {STAGING_TABLE_NAME} FROM STDIN") as copy:
                 for values in zip(*encoded_columns, strict=True):
                     copy.write_row(values)
-        cursor.execute(f"ANALYZE {STAGING_TABLE_NAME}")
+        cursor.execute(sql.SQL("ANALYZE {} ({})").format(sql.Identifier(STAGING_TABLE_NAME), key_list))
     return table(STAGING_TABLE_NAME, *map(column, column_names))
 
 
