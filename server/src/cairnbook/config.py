@@ -23,17 +23,17 @@ class Settings(BaseSettings):
     redis_key_prefix: str = "cairnbook:"
 
     # Per client and API process; 0 disables the limit.
-    requests_per_minute: int = Field(600, ge=0)
-    tile_requests_per_minute: int = Field(20_000, ge=0)
+    requests_per_minute: int = Field(default=600, ge=0)
+    tile_requests_per_minute: int = Field(default=20_000, ge=0)
 
     # An email address or URL, which upstreams require in the User-Agent header.
-    operator_contact: str = Field("", pattern=r"^[ -~]*$")
+    operator_contact: str = Field(default="", pattern=r"^[ -~]*$")
     # How long a request waits for an upstream. The app's own timeout is 10 s.
-    upstream_timeout_s: float = Field(5, gt=0)
+    upstream_timeout_s: float = Field(default=5, gt=0)
     geoadmin_url: HttpUrl = HttpUrl("https://api3.geo.admin.ch/rest/services/all/MapServer/identify")
     overpass_url: HttpUrl = HttpUrl("https://overpass-api.de/api/interpreter")
     # Per API process; 0 disables Overpass.
-    overpass_requests_per_day: int = Field(1000, ge=0)
+    overpass_requests_per_day: int = Field(default=1000, ge=0)
     open_meteo_url: HttpUrl = HttpUrl("https://api.open-meteo.com/v1/forecast")
     camptocamp_url: HttpUrl = HttpUrl("https://api.camptocamp.org")
 

@@ -1,5 +1,6 @@
 """The API's application factory."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
@@ -124,4 +125,7 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
 def create_production_app() -> FastAPI:
     """Create the API from the environment; uvicorn calls this once in each worker process."""
     settings = load_settings()
-    return create_app(settings, create_providers(settings))
+    app = create_app(settings, create_providers(settings))
+    # A large response triggers full garbage collections, which would scan all imported modules each time.
+    gc.freeze()
+    return app

@@ -12,6 +12,7 @@ from rich.progress import Progress
 from cairnbook.config import Settings
 from cairnbook.errors import OperatorError
 from cairnbook.regions.importer import create_work_directory
+from cairnbook.upstream.http import create_user_agent
 
 # Applies to each socket operation, not to the whole download.
 DOWNLOAD_TIMEOUT_S = 60
@@ -58,8 +59,9 @@ class Downloader:
 @contextmanager
 def open_downloader(settings: Settings, progress: Progress) -> Iterator[Downloader]:
     """Yield a downloader whose files are deleted afterwards."""
+    headers = {"User-Agent": create_user_agent(settings)}
     with (
         create_work_directory(settings.data_directory) as output_directory,
-        httpx.Client(timeout=DOWNLOAD_TIMEOUT_S, follow_redirects=True) as client,
+        httpx.Client(timeout=DOWNLOAD_TIMEOUT_S, follow_redirects=True, headers=headers) as client,
     ):
         yield Downloader(client, output_directory, progress)

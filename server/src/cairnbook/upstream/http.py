@@ -68,6 +68,12 @@ class Backoff:
             self._failure_count = 0
 
 
+def create_user_agent(settings: Settings) -> str:
+    """Name the software and, if OPERATOR_CONTACT is set, the operator."""
+    contact = f" ({settings.operator_contact})" if settings.operator_contact else ""
+    return f"Cairnbook/{version('cairnbook')}{contact}"
+
+
 @cache
 def _create_ssl_context() -> ssl.SSLContext:
     """Load the CA certificates once for all upstreams."""
@@ -92,10 +98,9 @@ class UpstreamHttpClient:
         self._quota_limiter = FixedWindowRateLimiter(MemoryStorage())
         self._backoff = Backoff()
         self._semaphore = asyncio.Semaphore(max_connections)
-        contact = f" ({settings.operator_contact})" if settings.operator_contact else ""
         # httpx's timeouts apply per socket operation; `_download` limits the whole request instead.
         self._client = httpx.AsyncClient(
-            headers={"User-Agent": f"Cairnbook/{version('cairnbook')}{contact}"},
+            headers={"User-Agent": create_user_agent(settings)},
             timeout=None,
             verify=_create_ssl_context(),
         )

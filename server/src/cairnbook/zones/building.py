@@ -12,6 +12,7 @@ from shapely.affinity import scale
 from shapely.geometry import mapping, shape
 from shapely.geometry.base import BaseGeometry
 
+from cairnbook.bounding_box import BoundingBox
 from cairnbook.schemas import DataSource
 from cairnbook.zones.periods import parse_validity_period
 from cairnbook.zones.schemas import RestrictionZone, ZonePolygon, ZoneType
@@ -97,6 +98,18 @@ def get_zone_key(zone: RestrictionZone) -> str:
 def get_zone_geometry(zone: RestrictionZone) -> BaseGeometry:
     """Return the zone's polygon as a Shapely geometry."""
     return shape(dict(zone.polygon))
+
+
+def select_intersecting_zones(zones: Iterable[RestrictionZone], bounds: BoundingBox) -> list[RestrictionZone]:
+    """Return the zones that intersect `bounds`."""
+    box = shapely.box(*bounds)
+    # Building a geometry is slow, and for most zones the first vertex decides.
+    return [
+        zone
+        for zone in zones
+        if bounds.contains_point(*zone.polygon.coordinates[0][0][0])
+        or box.intersects(get_zone_geometry(zone))
+    ]
 
 
 def buffer_line(line: BaseGeometry, distance_m: float) -> BaseGeometry:

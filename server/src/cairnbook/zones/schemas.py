@@ -38,7 +38,8 @@ class ZonePolygon(ApiModel):
 class RestrictionZone(ApiModel):
     """A zone is valid on a date that satisfies `validFrom`, `validTo`, `seasons` and `dates`.
 
-    Null, and an empty `seasons`, do not limit the validity. An empty `dates` means no announced day.
+    Null, and an empty `seasons`, do not limit the validity. `dates` lists the announced firing days. Notices
+    appear only a short time ahead, so a date after the last one, or any date if there is none, is unknown.
     """
 
     id: str

@@ -4,7 +4,6 @@ import asyncio
 from datetime import timedelta
 from functools import partial
 
-import shapely
 from fastapi.concurrency import run_in_threadpool
 from pydantic import TypeAdapter
 from sqlalchemy import Engine
@@ -18,7 +17,7 @@ from cairnbook.upstream.grid import list_cells
 from cairnbook.upstream.overpass import OsmClient, OsmFeature
 from cairnbook.upstream.source_result import SourceResult, combine_results
 from cairnbook.upstream.uncovered import load_uncovered_cells
-from cairnbook.zones.building import get_zone_geometry, get_zone_key
+from cairnbook.zones.building import get_zone_key, select_intersecting_zones
 from cairnbook.zones.models import OfficialZone, OsmZone
 from cairnbook.zones.osm_tags import ZONE_FILTERS, convert_osm_area
 from cairnbook.zones.repository import find_zones
@@ -81,13 +80,13 @@ class ZoneService:
         with self._engine.connect() as connection:
             bulk_zones = find_zones(connection, OfficialZone, bounds)
             region_zones = find_zones(connection, OsmZone, bounds)
-        live_zones = _select_intersecting(swiss_zones, bounds)
+        live_zones = select_intersecting_zones(swiss_zones, bounds)
         # The live layer supersedes the bulk file's version of a zone, whose parts or period may differ.
         live_keys = {get_zone_key(zone) for zone in live_zones}
         zones = [
             *live_zones,
             *(zone for zone in bulk_zones if get_zone_key(zone) not in live_keys),
-            *_select_intersecting(overpass_zones, bounds),
+            *select_intersecting_zones(overpass_zones, bounds),
             *region_zones,
         ]
         return sorted({zone.id: zone for zone in zones}.values(), key=lambda zone: zone.id)
@@ -99,9 +98,3 @@ async def _fetch_osm_zones(client: OsmClient, bounds: BoundingBox) -> list[Restr
 
 def _convert_osm_areas(areas: list[OsmFeature]) -> list[RestrictionZone]:
     return [zone for area in areas if (zone := convert_osm_area(area.osm_id, area.tags, area.geometry))]
-
-
-def _select_intersecting(zones: list[RestrictionZone], bounds: BoundingBox) -> list[RestrictionZone]:
-    box = shapely.box(*bounds)
-    unique_zones = {zone.id: zone for zone in zones}.values()
-    return [zone for zone in unique_zones if box.intersects(get_zone_geometry(zone))]

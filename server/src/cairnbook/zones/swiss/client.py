@@ -8,7 +8,7 @@ from pydantic import BaseModel
 from cairnbook.bounding_box import BoundingBox
 from cairnbook.config import Settings
 from cairnbook.upstream.http import UpstreamHttpClient
-from cairnbook.zones.building import merge_parts
+from cairnbook.zones.building import merge_parts, select_intersecting_zones
 from cairnbook.zones.schemas import RestrictionZone
 from cairnbook.zones.swiss.layers import Feature, SwissLayer
 
@@ -24,7 +24,7 @@ class SwissZoneClient(Protocol):
     """A source of official Swiss zones."""
 
     async def fetch_zones(self, layer: SwissLayer, bounds: BoundingBox) -> list[RestrictionZone]:
-        """Return at least the zones of `layer` that intersect `bounds`, or raise UpstreamError."""
+        """Return the zones of `layer` that intersect `bounds`, or raise UpstreamError."""
 
     async def close(self) -> None:
         """Release the client's connections."""
@@ -44,10 +44,10 @@ class GeoAdminClient:
         self._http = UpstreamHttpClient("geo.admin.ch", settings, timeout_s=20, max_connections=5)
 
     async def fetch_zones(self, layer: SwissLayer, bounds: BoundingBox) -> list[RestrictionZone]:
-        """Return the zones of `layer` within PART_MARGIN_DEGREES of `bounds`."""
+        """Return the zones of `layer` that intersect `bounds`, with their parts in the margin."""
         features = await self._fetch_features(layer, bounds.expand(PART_MARGIN_DEGREES))
         try:
-            return await run_in_threadpool(_convert_features, layer, features)
+            return await run_in_threadpool(_convert_features, layer, features, bounds)
         except ValueError as error:
             raise self._http.report_failure(f"a feature of {layer.id} has invalid properties") from error
 
@@ -81,5 +81,8 @@ class GeoAdminClient:
         return (await self._http.get_json(self._url, params, IdentifyResponse)).results
 
 
-def _convert_features(layer: SwissLayer, features: list[Feature]) -> list[RestrictionZone]:
-    return merge_parts(part for feature in features if (part := layer.convert_feature(feature)))
+def _convert_features(
+    layer: SwissLayer, features: list[Feature], bounds: BoundingBox
+) -> list[RestrictionZone]:
+    zones = merge_parts(part for feature in features if (part := layer.convert_feature(feature)))
+    return select_intersecting_zones(zones, bounds)
