@@ -24,6 +24,7 @@ export const SIZE = {
   tabBar: 58,
   thumbnail: 76,
   textArea: 112,
+  compactChart: 120,
   chart: 150,
   illustration: 220,
   mapHeader: 260,

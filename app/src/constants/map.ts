@@ -5,7 +5,9 @@ export const MAP_ZOOM = {
   max: 18,
   /** Zones and POIs are loaded from this zoom, at which the screen spans at most a few grid cells. */
   mapData: 10,
+  surroundings: 12.5,
   position: 14,
+  closeUp: 15.5,
 } as const;
 
 export const CAMERA_ANIMATION_MS = 500;

@@ -1,3 +1,4 @@
+import type { RouteRequest } from "@/types/api";
 import type { GridCell } from "@/types/map-data";
 
 /** Prefix of every query on the user's records; any edit or sync invalidates them all. */
@@ -13,6 +14,8 @@ export const queryKeys = {
   zones: (cells: GridCell[]) => [...mapData, "zones", cells],
   pois: (cells: GridCell[]) => [...mapData, "pois", cells],
 
+  routing: (request: RouteRequest) => ["routing", request],
+  reports: (searchText: string) => ["reports", searchText],
   routes: [...records, "routes"],
   route: (routeId: string | null) => [...records, "route", routeId],
 

@@ -29,6 +29,8 @@ export interface TrackStatistics {
 export interface Waypoint extends LatLon {
   order: number;
   kind: "start" | "destination" | "via";
+  /** Of the POI on which the waypoint was put. */
+  name?: string;
 }
 
 export interface PlannedRoute extends SyncedRecord {

@@ -24,6 +24,8 @@ interface Props extends Omit<TopoMapProps, "ref" | "isInteractive"> {
   topButtons?: IconButtonProps[];
   /** Bottom right, above `bottomInset`. */
   bottomButtons?: IconButtonProps[];
+  /** Views above the map and below its controls. */
+  children?: ReactNode;
 }
 
 /** Below this rotation the map counts as facing north, and the compass is hidden. */
@@ -37,6 +39,7 @@ export function FullScreenMap({
   topButtons = [],
   bottomButtons = [],
   onViewportChange,
+  children,
   ...mapProps
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -55,6 +58,7 @@ export function FullScreenMap({
       {/* The map is light in both themes. */}
       {isFocused && <StatusBar style="dark" />}
       <TopoMap {...mapProps} ref={mapRef} onViewportChange={handleViewportChange} />
+      {children}
       <View style={[styles.topRow, { top: insets.top + SPACING.md }]}>
         {onBack && <MapButton icon="arrow-left" label={t("common.actions.back")} onPress={onBack} />}
         <View style={[styles.column, styles.notices]}>

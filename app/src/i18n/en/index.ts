@@ -1,7 +1,9 @@
 export { common } from "./common";
+export { community } from "./community";
 export { hike } from "./hike";
 export { location } from "./location";
 export { map } from "./map";
 export { photo } from "./photo";
+export { plan } from "./plan";
 export { settings } from "./settings";
 export { zones } from "./zones";

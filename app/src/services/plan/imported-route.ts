@@ -10,6 +10,7 @@ import { createPreviewLine } from "@/utils/geo/preview-line";
 import { estimateDuration } from "@/utils/plan/duration";
 import { joinTrackSegments, simplifyDenseLine } from "@/utils/plan/imported-lines";
 import { createRandomId } from "@/utils/record/ids";
+import { findChallengingSegments } from "@/utils/routing/challenging-segments";
 import { calculateStatistics } from "@/utils/track/statistics";
 
 /** A line that ends within this distance of its start is a round trip. */
@@ -60,7 +61,7 @@ function createImportedRoute(name: string, line: LatLonEle[], createdAt: number)
     estDurationMin: estimateDuration({ distanceM, ascentM, descentM }),
     difficulty: ASSUMED_GRADE,
     pathGrades,
-    challengingSegments: [],
+    challengingSegments: findChallengingSegments(geometry, pathGrades),
     restrictionHits: [],
     createdAt,
   };

@@ -16,6 +16,7 @@ import { createProfile, findSampleAtDistance, type ProfileSample } from "@/utils
 import { ProfileAxes } from "./profile-axes";
 import { ProfileCursor } from "./profile-cursor";
 import { ProfileCurve } from "./profile-curve";
+import { ProfileHighlights, type ProfileHighlight } from "./profile-highlights";
 import { createProfileScales } from "./profile-scales";
 import { ProfileSummits, type ProfileSummit } from "./profile-summits";
 
@@ -24,6 +25,8 @@ interface Props {
   lines: LatLonEle[][];
   height?: number;
   summits?: ProfileSummit[];
+  /** Challenging stretches. */
+  highlights?: ProfileHighlight[];
   /** Marks the hiker at this distance from the start. */
   positionDistanceM?: number | null;
   /** Called with the position under the finger, and with null when the finger lifts. */
@@ -34,6 +37,7 @@ export function ElevationProfile({
   lines,
   height = SIZE.chart,
   summits,
+  highlights,
   positionDistanceM = null,
   onScrub,
 }: Props): ReactElement {
@@ -79,6 +83,7 @@ export function ElevationProfile({
           <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
             <ProfileAxes scales={scales} />
             <ProfileCurve profile={profile} scales={scales} />
+            {highlights && <ProfileHighlights scales={scales} highlights={highlights} />}
             {summits && !scrubbedSample && <ProfileSummits profile={profile} scales={scales} summits={summits} />}
             {positionDistanceM !== null && (
               <ProfileCursor

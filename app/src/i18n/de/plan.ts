@@ -1,0 +1,136 @@
+import type { plan as en } from "@/i18n/en/plan";
+
+export const plan: typeof en = {
+  newRoute: "Neue Route",
+  createRoute: "Route erstellen",
+  emptyTitle: "Wohin als Nächstes?",
+  emptyMessage: "Tippe Start und Ziel auf der Karte an, und Cairnbook findet den passenden Wanderweg.",
+  routeCount_one: "{{count}} Route",
+  routeCount_other: "{{count}} Routen",
+  restrictionCount_one: "Einschränkung",
+  restrictionCount_other: "{{count}} Einschränkungen",
+  roundTrip: "Rundtour",
+  oneWay: "Strecke",
+  imported: "Importiert",
+  showAll: "Alle {{count}} anzeigen",
+  editor: {
+    defaultName: "Route vom {{date}}",
+    copyName: "{{name}} (Kopie)",
+    saveTitle: "Route speichern",
+    routing: "Weg wird gesucht …",
+    undo: "Rückgängig",
+    reverse: "Richtung umkehren",
+    startFromPosition: "An meinem Standort starten",
+    expand: "Optionen und Details der Route anzeigen",
+    collapse: "Optionen und Details der Route ausblenden",
+    startHint: "Tippe auf die Karte, um den Start zu setzen",
+    destinationHint: "Tippe jetzt auf dein Ziel",
+    gestureHint:
+      "Ziehe einen Punkt, um ihn zu verschieben, oder halte ihn zum Löschen gedrückt. Tippe auf die Linie für einen Zwischenpunkt.",
+    discardTitle: "Änderungen verwerfen?",
+    discardMessage: "Diese Route hat Änderungen, die nicht gespeichert sind.",
+    keepEditing: "Weiter planen",
+  },
+  options: {
+    date: "Geplant am",
+    roundTripDescription: "Zurück zum Start, wenn möglich auf anderem Weg",
+    maxGrade: "Höchste Schwierigkeit",
+  },
+  waypoints: {
+    title: "Wegpunkte",
+    label: "Punkt {{number}}: {{name}}",
+    kinds: { start: "Start", destination: "Ziel", via: "Zwischenpunkt" },
+    delete: "Punkt {{number}} löschen",
+    moveEarlier: "Früher besuchen",
+    moveLater: "Später besuchen",
+    returnHere: "Hierher zurückkehren",
+    position: "Nach {{distance}} · auf {{elevation}}",
+    snap: "{{distance}} abseits des Wegs",
+    snapTitle_one: "Punkt {{numbers}} liegt {{distance}} abseits des Wegs",
+    snapTitle_other: "Die Punkte {{numbers}} liegen bis zu {{distance}} abseits des Wegs",
+    snapMessage: "Das gepunktete Stück gehört nicht zur Route.",
+  },
+  failure: {
+    allowGrade: "{{grade}} erlauben",
+    connection: { title: "Die Routenplanung braucht eine Verbindung", message: "Deine Wegpunkte bleiben erhalten." },
+    no_path: {
+      title: "Kein Weg verbindet diese Punkte",
+      message: "Die Wege hier hängen nicht zusammen. Verschiebe oder lösche einen Punkt.",
+    },
+    too_far_from_path: {
+      title: "Punkt {{number}} liegt zu weit von einem Weg",
+      message: "Ziehe ihn näher an einen Weg oder eine Straße.",
+    },
+    outside_coverage: {
+      title: "Punkt {{number}} liegt außerhalb der Karte",
+      message: "Für diesen Ort gibt es keine Wegdaten.",
+    },
+    grade_limit: {
+      title: "Kein Weg bis {{maxGrade}}",
+      message: "Der leichteste Weg ist {{requiredGrade}}.",
+    },
+    too_many_waypoints: {
+      title: "Zu viele Punkte",
+      message: "Eine Route kann höchstens {{maxCount}} Punkte haben.",
+    },
+    route_too_long: {
+      title: "Diese Route ist zu lang",
+      message: "Eine Route kann höchstens {{maxDistance}} lang sein. Plane sie in Etappen.",
+    },
+  },
+  alternative: {
+    title: "Für {{maxGrade}} ist ein großer Umweg nötig",
+    message: "Ein Weg mit {{grade}} ist {{distance}} kürzer.",
+  },
+  noElevation: {
+    title: "Der Aufstieg ist unbekannt",
+    message: "Die Dauer berücksichtigt nur die Distanz. In den Bergen brauchst du deutlich länger.",
+  },
+  daylight: {
+    sufficient: {
+      title: "Spätestens um {{latestStart}} starten",
+      description: "Um ohne Pausen vor Sonnenuntergang um {{sunset}} anzukommen",
+    },
+    tooLate: {
+      title: "Heute reicht das Tageslicht nicht mehr",
+      description: "Spätester Start war {{latestStart}}, Sonnenuntergang um {{sunset}}",
+    },
+    tooLong: {
+      title: "Länger als das Tageslicht",
+      description: "Die Sonne scheint von {{sunrise}} bis {{sunset}}",
+    },
+    polarDay: { title: "Die Sonne geht nicht unter", description: "Mitternachtssonne an diesem Tag" },
+    polarNight: {
+      title: "Die Sonne geht nicht auf",
+      description: "Polarnacht an diesem Tag. Nimm eine Stirnlampe mit.",
+    },
+  },
+  grades: {
+    title: "Schwierigkeit",
+    ungraded: "Ohne Angabe",
+    ungradedShare: "Für {{percent}} der Route fehlt die Angabe. Sie zählen als T2 und können schwieriger sein.",
+    allUngraded: "Für diese Route fehlt die Angabe. T2 ist nur vermutet, das Gelände kann viel schwieriger sein.",
+  },
+  challenges: {
+    title: "Anspruchsvolle Stellen",
+    steep: "Steiler als 30°",
+    alpine: "Alpines Gelände, {{grade}}",
+    alpineStep: "Kurze alpine Stelle, {{grade}}",
+    extent: "Nach {{start}} · {{length}} lang",
+  },
+  pois: {
+    title: "Am Weg",
+    none: "An dieser Route sind keine Gipfel, Hütten oder Wasserstellen verzeichnet.",
+  },
+  detail: {
+    title: "Route",
+    startRecording: "Aufzeichnung starten",
+    editCopy: "Kopie bearbeiten",
+    datePassedTitle: "Das geplante Datum ist vorbei",
+    datePassedMessage: "Einschränkungen und Tageslicht gelten für heute.",
+    planForToday: "Für heute planen",
+    deleteTitle: "Diese Route löschen?",
+    deleteMessage: "„{{name}}“ wird gelöscht. Touren, die du darauf aufgezeichnet hast, bleiben erhalten.",
+    missingTitle: "Diese Route wurde gelöscht",
+  },
+};
