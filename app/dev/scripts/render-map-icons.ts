@@ -41,6 +41,15 @@ const DRAWINGS: Record<string, Drawing> = {
     `<path fill-rule="evenodd" d="M8 5.2h6q1.6 0 1.6 1.6v9.8h-2v-1.3H8.4v1.3h-2V6.8Q6.4 5.2 8 5.2zM7.6 7.3v3.8h6.8V7.3zm0 5.2v1.4h1.5v-1.4zm5.3 0v1.4h1.5v-1.4z"/>`,
   ),
 
+  challenge: {
+    size: 22,
+    content: [
+      drawLine("M11 4 18.4 17H3.6z", WHITE, 6),
+      drawLine("M11 4 18.4 17H3.6z", OVERLAY_COLORS.challenge, 3),
+      `<path d="M11 4 18.4 17H3.6z" fill="${OVERLAY_COLORS.challenge}"/>`,
+      drawLine("M11 8v4M11 15.2v.1", WHITE, 2),
+    ].join(""),
+  },
   "route-arrow": { size: 8, content: drawLine("M3 2.2 5 4 3 5.8", WHITE, 1.3) },
 
   "texture-scree": drawScatteredMarks(

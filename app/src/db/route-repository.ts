@@ -4,7 +4,7 @@ import type { Database } from "@/types/database";
 import type { PlannedRoute, RouteSummary, Unstamped } from "@/types/records";
 
 import { plannedRoutes } from "./schema/routes";
-import { deleteRecords, isNotDeleted, saveRecord, updateRecords } from "./synced-records";
+import { eraseRecords, isNotDeleted, saveRecord, updateRecords } from "./synced-records";
 
 /** The newest route first. */
 export function listRoutes(db: Database): RouteSummary[] {
@@ -36,5 +36,13 @@ export function refreshRestrictionHits(db: Database, routeId: string, restrictio
 }
 
 export function deleteRoute(db: Database, routeId: string): void {
-  deleteRecords(db, plannedRoutes, eq(plannedRoutes.id, routeId));
+  eraseRecords(db, plannedRoutes, eq(plannedRoutes.id, routeId), {
+    name: "",
+    waypoints: [],
+    geometry: [],
+    previewLine: [],
+    pathGrades: [],
+    challengingSegments: [],
+    restrictionHits: [],
+  });
 }
