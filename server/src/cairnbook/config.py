@@ -14,7 +14,7 @@ class Settings(BaseSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?://")
     data_directory: Path
     tile_cache_size_mb: int = Field(default=2048, ge=1)
-    graph_cache_size_mb: int = Field(default=512, ge=0)
+    graph_cache_size_mb: int = Field(default=256, ge=0)
 
     geofabrik_url: HttpUrl = HttpUrl("https://download.geofabrik.de")
     copernicus_dem_url: HttpUrl = HttpUrl("https://copernicus-dem-30m.s3.amazonaws.com")

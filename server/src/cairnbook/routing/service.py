@@ -1,10 +1,11 @@
 """The route finder: loads the graph around a request and plans on it."""
 
 import threading
+from collections.abc import Hashable
 from itertools import pairwise
 from typing import Protocol
 
-from cachetools import LRUCache, cached
+from cachetools import LRUCache, cachedmethod
 from sqlalchemy import Engine
 
 from cairnbook.errors import ErrorCode
@@ -14,9 +15,14 @@ from cairnbook.routing.errors import RouteError
 from cairnbook.routing.graph import Graph, join_graph_tiles
 from cairnbook.routing.planner import plan_route
 from cairnbook.routing.schemas import RouteRequest, RouteResponse
-from cairnbook.routing.search_area import SearchArea, list_area_tiles, select_search_area
+from cairnbook.routing.search_area import (
+    TILES_PER_BLOCK_SIDE,
+    SearchArea,
+    list_area_tiles,
+    select_search_area,
+)
 from cairnbook.routing.snapping import calculate_snap_bounds
-from cairnbook.routing.tile_store import load_graph_tiles
+from cairnbook.routing.tile_store import list_stored_blocks, load_graph_tiles
 
 BYTES_PER_MEGABYTE = 1024 * 1024
 AREA_DEPENDENT_ERROR_CODES = {ErrorCode.NO_PATH, ErrorCode.GRADE_LIMIT}
@@ -34,13 +40,12 @@ class GraphRouteFinder:
     """Searches the stored graph tiles. Thread-safe."""
 
     def __init__(self, cache_size_mb: int) -> None:
-        cache: LRUCache[tuple[str, SearchArea], Graph] = LRUCache(
+        self._graph_cache: LRUCache[Hashable, Graph] = LRUCache(
             cache_size_mb * BYTES_PER_MEGABYTE, getsizeof=Graph.estimate_size_bytes
         )
-        # The condition makes concurrent requests for one area wait for a single load.
-        self._load_cached_graph = cached(
-            cache, key=lambda _engine, version, area: (version, area), condition=threading.Condition()
-        )(_load_graph)
+        self._stored_area_cache: LRUCache[Hashable, SearchArea] = LRUCache(1)
+        # Guards both caches, and makes concurrent requests for one key wait for a single load.
+        self._cache_condition = threading.Condition()
 
     def find_route(self, request: RouteRequest, engine: Engine, snapshot: Snapshot) -> RouteResponse:
         """Search near the waypoints, and in a wider area if they are not connected there."""
@@ -54,13 +59,20 @@ class GraphRouteFinder:
 
     def get_graph(self, request: RouteRequest, engine: Engine, snapshot: Snapshot, *, is_wide: bool) -> Graph:
         """Return the graph of the search area of `request`."""
-        return self._load_cached_graph(engine, snapshot.version, select_search_area(request, is_wide=is_wide))
+        # Areas that differ only in blocks without tiles share one cached graph.
+        area = select_search_area(request, is_wide=is_wide) & self._load_stored_area(engine, snapshot.version)
+        return self._load_graph(engine, snapshot.version, area)
 
+    @cachedmethod(lambda self: self._stored_area_cache, condition=lambda self: self._cache_condition)
+    def _load_stored_area(self, engine: Engine, _data_version: str) -> SearchArea:
+        with engine.connect() as connection:
+            return frozenset(list_stored_blocks(connection, TILES_PER_BLOCK_SIDE))
 
-def _load_graph(engine: Engine, _version: str, area: SearchArea) -> Graph:
-    with engine.connect() as connection:
-        tiles = load_graph_tiles(connection, list_area_tiles(area))
-    return join_graph_tiles(tiles)
+    @cachedmethod(lambda self: self._graph_cache, condition=lambda self: self._cache_condition)
+    def _load_graph(self, engine: Engine, _data_version: str, area: SearchArea) -> Graph:
+        with engine.connect() as connection:
+            tiles = load_graph_tiles(connection, list_area_tiles(area))
+        return join_graph_tiles(tiles)
 
 
 def _check_coverage(request: RouteRequest, coverage: Coverage) -> None:

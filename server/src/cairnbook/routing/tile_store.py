@@ -34,3 +34,9 @@ def load_graph_tiles(connection: Connection, tile_ids: Sequence[Tile]) -> list[G
         .order_by(GraphTileRow.x, GraphTileRow.y)
     )
     return [decode_graph_tile(data) for data in connection.scalars(query)]
+
+
+def list_stored_blocks(connection: Connection, tiles_per_side: int) -> list[tuple[int, int]]:
+    """Return the x and y of each square block of tiles that holds a stored tile."""
+    query = select(GraphTileRow.x // tiles_per_side, GraphTileRow.y // tiles_per_side).distinct()
+    return [(x, y) for x, y in connection.execute(query)]
