@@ -3,12 +3,16 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { ServiceContext } from "@/services/context";
 import { loadServiceContext } from "@/services/load-context";
 
+import { FflateZipArchiver } from "../stand-ins/fflate-zip-archiver";
+import { SimulatedIncomingFiles } from "../stand-ins/memory-external-files";
 import { createStandInPlatform, type StandInPlatform } from "../stand-ins/stand-in-platform";
 import { BrowserDatabase } from "./browser-database";
 import { BrowserDatePicker } from "./browser-date-picker";
+import { BrowserDocumentPicker } from "./browser-document-picker";
 import { BrowserFileStorage } from "./browser-file-storage";
 import { BrowserMapView, mountedMaps } from "./browser-map-view";
 import { BrowserPhotoPicker } from "./browser-photo-picker";
+import { BrowserSharing } from "./browser-sharing";
 import { configureMapLibre } from "./maplibre-setup";
 
 const AIRPLANE_MODE_KEY = "preview.airplaneMode";
@@ -47,6 +51,10 @@ export function createPreviewPlatform(apiUrl: string): PreviewPlatform {
     cache,
 
     photoPicker: new BrowserPhotoPicker(),
+    documentPicker: new BrowserDocumentPicker(cache),
+    incomingFiles: new SimulatedIncomingFiles(cache),
+    sharing: new BrowserSharing(cache),
+    zip: new FflateZipArchiver(cache),
 
     MapView: BrowserMapView,
 

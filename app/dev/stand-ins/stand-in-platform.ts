@@ -1,7 +1,10 @@
 import type { Platform } from "@/platform/platform";
 
 import { FakePhotoPicker } from "./fake-photo-picker";
+import { FakeSharing } from "./fake-sharing";
 import { FakeSystemSettings } from "./fake-system-settings";
+import { FflateZipArchiver } from "./fflate-zip-archiver";
+import { FakeDocumentPicker, SimulatedIncomingFiles } from "./memory-external-files";
 import { MemoryFileStorage } from "./memory-file-storage";
 import { MemoryKeyValueStorage } from "./memory-key-value-storage";
 import { SimulatedLocationProvider } from "./simulated-location-provider";
@@ -19,11 +22,15 @@ export interface StandInPlatform extends Platform {
   cache: MemoryFileStorage;
 
   photoPicker: FakePhotoPicker;
+  documentPicker: FakeDocumentPicker;
+  incomingFiles: SimulatedIncomingFiles;
+  sharing: FakeSharing;
 }
 
 /** Stand-ins that need neither a phone nor a browser. Tests and benchmarks use them as they are. */
 export function createStandInPlatform(apiUrl: string, fetchResource: typeof fetch): StandInPlatform {
   const network = new SimulatedNetwork(fetchResource);
+  const cache = new MemoryFileStorage("cache");
   return {
     apiUrl,
     fetch: network.fetch,
@@ -36,7 +43,12 @@ export function createStandInPlatform(apiUrl: string, fetchResource: typeof fetc
     settingsStorage: new MemoryKeyValueStorage(),
 
     documents: new MemoryFileStorage("documents"),
-    cache: new MemoryFileStorage("cache"),
+    cache,
+
+    documentPicker: new FakeDocumentPicker(cache),
+    incomingFiles: new SimulatedIncomingFiles(cache),
+    sharing: new FakeSharing(cache),
+    zip: new FflateZipArchiver(cache),
 
     photoPicker: new FakePhotoPicker(),
 

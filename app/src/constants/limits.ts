@@ -7,3 +7,7 @@ export const OFF_ROUTE_THRESHOLD_M = { min: 50, max: 200, default: 100 } as cons
 
 export const MAX_WAYPOINT_COUNT = 50;
 export const MAX_ROUTE_DISTANCE_M = 300_000;
+
+export const MAX_GPX_SIZE_BYTES = 20 * 1024 ** 2;
+/** Applies to the GPX entries of one zip; 2,000 hikes of 5,000 points take about 1.2 GB. */
+export const MAX_UNPACKED_GPX_BYTES = 2 * 1024 ** 3;

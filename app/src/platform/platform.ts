@@ -4,12 +4,15 @@ import type { Database } from "@/types/database";
 
 import type { Connectivity } from "./connectivity";
 import type { DatePickerProps } from "./date-picker";
+import type { DocumentPicker, IncomingFiles } from "./external-files";
 import type { FileStorage } from "./file-storage";
 import type { KeyValueStorage } from "./key-value-storage";
 import type { LocationProvider } from "./location-provider";
 import type { MapViewProps } from "./map-view";
 import type { PhotoPicker } from "./photo-picker";
+import type { Sharing } from "./sharing";
 import type { SystemSettings } from "./system-settings";
+import type { ZipArchiver } from "./zip-archiver";
 
 /** Everything through which the app touches the outside. The entry point creates it. */
 export interface Platform {
@@ -30,6 +33,10 @@ export interface Platform {
   cache: FileStorage;
 
   photoPicker: PhotoPicker;
+  documentPicker: DocumentPicker;
+  incomingFiles: IncomingFiles;
+  sharing: Sharing;
+  zip: ZipArchiver;
 
   MapView: ComponentType<MapViewProps>;
 

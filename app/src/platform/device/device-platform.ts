@@ -6,11 +6,15 @@ import { Linking } from "react-native";
 import type { Platform } from "@/platform/platform";
 
 import { openExpoDatabase } from "./expo-database";
+import { expoDocumentPicker } from "./expo-document-picker";
 import { ExpoFileStorage } from "./expo-file-storage";
 import { expoLocationProvider } from "./expo-location-provider";
 import { expoPhotoPicker } from "./expo-photo-picker";
+import { expoSharing } from "./expo-sharing";
+import { LinkingIncomingFiles } from "./linking-incoming-files";
 import { NativeDatePicker } from "./native-date-picker";
 import { NativeMapView } from "./native-map-view";
+import { nativeZipArchiver } from "./native-zip-archiver";
 
 export function createDevicePlatform(apiUrl: string | undefined): Platform {
   if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL is not set: set it to the Cairnbook server's address.");
@@ -32,6 +36,10 @@ export function createDevicePlatform(apiUrl: string | undefined): Platform {
     cache: new ExpoFileStorage(Paths.cache),
 
     photoPicker: expoPhotoPicker,
+    documentPicker: expoDocumentPicker,
+    incomingFiles: new LinkingIncomingFiles(),
+    sharing: expoSharing,
+    zip: nativeZipArchiver,
 
     MapView: NativeMapView,
 

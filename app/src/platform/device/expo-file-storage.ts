@@ -6,27 +6,26 @@ const PARTIAL_FILE_SUFFIX = ".partial";
 
 export class ExpoFileStorage implements FileStorage {
   readonly rootUrl: string;
-  private readonly root: Directory;
 
   constructor(root: Directory) {
-    this.root = root;
     this.rootUrl = root.uri;
   }
 
   getUri(path: string): string {
-    return new File(this.root, path).uri;
+    // The library's own joining leaves "[", "]", "|" and "^" unencoded, and Android then rejects the URI.
+    return this.rootUrl + path.split("/").map(encodeURIComponent).join("/");
   }
 
   async hasFile(path: string): Promise<boolean> {
-    return new File(this.root, path).exists;
+    return new File(this.getUri(path)).exists;
   }
 
   readBytes(path: string): Promise<Uint8Array> {
-    return new File(this.root, path).bytes();
+    return new File(this.getUri(path)).bytes();
   }
 
   readText(path: string): Promise<string> {
-    return new File(this.root, path).text();
+    return new File(this.getUri(path)).text();
   }
 
   async writeFile(path: string, content: Uint8Array | string): Promise<void> {
@@ -37,25 +36,25 @@ export class ExpoFileStorage implements FileStorage {
       await this.deleteFile(path + PARTIAL_FILE_SUFFIX);
       throw error;
     }
-    partialFile.moveSync(new File(this.root, path), { overwrite: true });
+    partialFile.moveSync(new File(this.getUri(path)), { overwrite: true });
   }
 
   async moveFile(sourcePath: string, targetPath: string): Promise<void> {
-    await new File(this.root, sourcePath).move(this.prepareTarget(targetPath), { overwrite: true });
+    await new File(this.getUri(sourcePath)).move(this.prepareTarget(targetPath), { overwrite: true });
   }
 
   async deleteFile(path: string): Promise<void> {
-    const file = new File(this.root, path);
+    const file = new File(this.getUri(path));
     if (file.exists) file.delete();
   }
 
   async deleteDirectory(path: string): Promise<void> {
-    const directory = new Directory(this.root, path);
+    const directory = new Directory(this.getUri(path));
     if (directory.exists) directory.delete();
   }
 
   async listFiles(directoryPath: string): Promise<StoredFile[]> {
-    const directory = new Directory(this.root, directoryPath);
+    const directory = new Directory(this.getUri(directoryPath));
     return directory.exists ? listRecursively(directory, directoryPath) : [];
   }
 
@@ -64,7 +63,7 @@ export class ExpoFileStorage implements FileStorage {
   }
 
   private prepareTarget(path: string): File {
-    const file = new File(this.root, path);
+    const file = new File(this.getUri(path));
     file.parentDirectory.create({ intermediates: true, idempotent: true });
     return file;
   }

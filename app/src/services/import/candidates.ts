@@ -1,0 +1,127 @@
+import { MAX_NAME_LENGTH } from "@/constants/limits";
+import { findDuplicateHike } from "@/db/hike-repository";
+import type { ServiceContext } from "@/services/context";
+import type { Track } from "@/types/geo";
+import { createPreviewLine } from "@/utils/geo/preview-line";
+import type { GpxDocument, GpxTrack, TrackRepairs } from "@/utils/gpx/parse-gpx";
+import { createTrackFingerprint } from "@/utils/hike/fingerprint";
+import { readTiming } from "@/utils/hike/timing";
+import { createRandomId } from "@/utils/record/ids";
+import { decodeTrack, encodeTrack } from "@/utils/track/encoding";
+import { calculateStatistics } from "@/utils/track/statistics";
+
+import type { FileResult, ImportCandidate, ImportSource } from "./import-types";
+
+const EXTENSION_PATTERN = /(\.(gpx|xml|txt|gz))+$/i;
+
+/** What the files of one import share. */
+export interface ImportBatch {
+  source: ImportSource;
+  /** The cache directory of this import. */
+  directory: string;
+  signal: AbortSignal;
+  /** The tracks read so far. */
+  namesByFingerprint: Map<string, string>;
+}
+
+/** Summarises the tracks of a file and moves their points to the cache. Awaits `onStep` between slow steps. */
+export async function createFileResult(
+  context: ServiceContext,
+  batch: ImportBatch,
+  { fileName, tracks, isRouteOnly }: GpxDocument & { fileName: string },
+  onStep: () => Promise<void>,
+): Promise<FileResult> {
+  const fileTitle = fileName.replace(EXTENSION_PATTERN, "").trim() || fileName;
+  const isPlanned = isRouteOnly || batch.source === "community";
+  // A community track is usually named by its device, whereas `fileName` is the report's title.
+  const names = tracks.map((track) => (batch.source === "gpx" && track.name.trim() ? track.name : fileTitle));
+  const members: { track: GpxTrack; candidate: ImportCandidate }[] = [];
+  for (const [index, name] of numberRepeatedNames(names).entries()) {
+    const track = { ...tracks[index], name };
+    const trackPath = `${batch.directory}/${createRandomId()}.json`;
+    await context.platform.cache.writeFile(trackPath, encodeTrack(track.segments));
+    await onStep();
+    members.push({ track, candidate: createCandidate(context, batch, track, [trackPath], isPlanned) });
+    await onStep();
+  }
+
+  const candidates = members.map((member) => member.candidate);
+  const distinctMembers = [...new Map(members.map((member) => [member.candidate.fingerprint, member])).values()];
+  const result = { id: createRandomId(), name: fileName, errorCode: null, candidates, isMerged: false };
+  if (distinctMembers.length === 1) return { ...result, mergedCandidate: null };
+
+  distinctMembers.sort((first, second) => (first.candidate.startedAt ?? 0) - (second.candidate.startedAt ?? 0));
+  const mergedTrack = mergeTracks(
+    truncateName(fileTitle),
+    distinctMembers.map((member) => member.track),
+  );
+  const trackPaths = distinctMembers.flatMap((member) => member.candidate.trackPaths);
+  return { ...result, mergedCandidate: createCandidate(context, batch, mergedTrack, trackPaths, isPlanned) };
+}
+
+export async function loadCandidateTrack({ platform }: ServiceContext, trackPaths: string[]): Promise<Track> {
+  const encodedTracks = await Promise.all(trackPaths.map((path) => platform.cache.readText(path)));
+  return encodedTracks.flatMap(decodeTrack);
+}
+
+function createCandidate(
+  context: ServiceContext,
+  batch: ImportBatch,
+  { name, notes, segments, repairs }: GpxTrack,
+  trackPaths: string[],
+  isPlanned: boolean,
+): ImportCandidate {
+  const timing = readTiming(segments);
+  const fingerprint = createTrackFingerprint(segments);
+  const duplicate = findDuplicate(context, batch, fingerprint);
+  if (!duplicate) batch.namesByFingerprint.set(fingerprint, name);
+  return {
+    id: createRandomId(),
+    trackPaths,
+    name,
+    notes,
+    target: timing && !isPlanned ? "hike" : "route",
+    localDate: timing?.localDate ?? null,
+    startedAt: timing?.startedAt ?? null,
+    statistics: calculateStatistics(segments),
+    previewLine: createPreviewLine(segments),
+    fingerprint,
+    repairs,
+    duplicate,
+    isSelected: !duplicate,
+  };
+}
+
+function findDuplicate({ db }: ServiceContext, batch: ImportBatch, fingerprint: string): ImportCandidate["duplicate"] {
+  const hike = findDuplicateHike(db, fingerprint);
+  if (hike) return { name: hike.name, origin: "archive" };
+  const name = batch.namesByFingerprint.get(fingerprint);
+  return name === undefined ? null : { name, origin: "import" };
+}
+
+function mergeTracks(name: string, tracks: GpxTrack[]): GpxTrack {
+  const sumRepairs = (key: keyof TrackRepairs): number => tracks.reduce((sum, track) => sum + track.repairs[key], 0);
+  return {
+    name,
+    notes: [...new Set(tracks.map((track) => track.notes))].filter(Boolean).join("\n\n"),
+    segments: tracks.flatMap((track) => track.segments),
+    repairs: {
+      droppedPointCount: sumRepairs("droppedPointCount"),
+      splitStepCount: sumRepairs("splitStepCount"),
+      ignoredTimeCount: sumRepairs("ignoredTimeCount"),
+      ignoredElevationCount: sumRepairs("ignoredElevationCount"),
+    },
+  };
+}
+
+/** Appends the track's number to each name that occurs more than once. */
+function numberRepeatedNames(names: string[]): string[] {
+  const countsByName = new Map<string, number>();
+  for (const name of names) countsByName.set(name, (countsByName.get(name) ?? 0) + 1);
+  return names.map((name, index) => truncateName(name, countsByName.get(name) === 1 ? "" : ` (${index + 1})`));
+}
+
+function truncateName(name: string, suffix = ""): string {
+  // The cut must not leave half of a surrogate pair.
+  return name.slice(0, MAX_NAME_LENGTH - suffix.length).replace(/[\uD800-\uDBFF]$/, "") + suffix;
+}
