@@ -3,6 +3,7 @@ import "./preview-page.css";
 import { useState, type ReactElement } from "react";
 
 import { DeviceControls } from "./device-controls";
+import { IncomingFileControls } from "./incoming-file-controls";
 import type { PreviewPlatform } from "./preview-platform";
 
 /** The app in a phone-sized frame, with the controls of its stand-ins beside it. */
@@ -21,6 +22,7 @@ export function PreviewPage(): ReactElement {
         <aside>
           <h1>Cairnbook preview</h1>
           <DeviceControls platform={platform} />
+          <IncomingFileControls platform={platform} />
         </aside>
       )}
     </main>

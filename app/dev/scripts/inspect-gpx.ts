@@ -5,6 +5,7 @@ import { resolve } from "node:path";
 import { gpx as texts } from "@/i18n/en/gpx";
 import { GpxError } from "@/utils/gpx/gpx-error";
 import { parseGpx, type GpxTrack } from "@/utils/gpx/parse-gpx";
+import { listRepairs, sumRepairs } from "@/utils/gpx/repairs";
 import { readTiming } from "@/utils/hike/timing";
 import { calculateStatistics } from "@/utils/track/statistics";
 
@@ -25,9 +26,8 @@ async function inspectFile(path: string): Promise<object> {
   try {
     // npm runs scripts in the package's directory, and keeps the caller's in INIT_CWD.
     const { tracks } = await parseGpx(await readFile(resolve(process.env.INIT_CWD ?? ".", path)));
-    for (const [index, { repairs }] of tracks.entries()) {
-      const counts = Object.entries(repairs).filter(([, count]) => count > 0);
-      for (const [repair, count] of counts) console.warn(`${path}: track ${index + 1}: ${repair} is ${count}.`);
+    for (const { kind, count } of listRepairs(sumRepairs(tracks.map((track) => track.repairs)))) {
+      console.warn(`${path}: warning: repair ${kind} was applied ${count} times.`);
     }
     return { tracks: tracks.map(summarizeTrack) };
   } catch (error) {

@@ -16,6 +16,10 @@ export const queryKeys = {
 
   routing: (request: RouteRequest) => ["routing", request],
   reports: (searchText: string) => ["reports", searchText],
+  candidateTrack: (candidateId: string) => ["candidateTrack", candidateId],
+  candidateSummits: (candidateId: string) => [...mapData, "candidateSummits", candidateId],
+  exportableHikeCount: [...records, "exportableHikeCount"],
+
   routes: [...records, "routes"],
   route: (routeId: string | null) => [...records, "route", routeId],
 

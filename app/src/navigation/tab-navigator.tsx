@@ -7,6 +7,7 @@ import { Icon } from "@/components/display/icon";
 import { SIZE } from "@/constants/dimensions";
 import { TEXT_VARIANTS } from "@/constants/typography";
 import { useAppTheme } from "@/hooks/app/useAppTheme";
+import { useIncomingFiles } from "@/hooks/import/useIncomingFiles";
 import type { TabParamList } from "@/types/navigation";
 
 import { TabStack } from "./tab-stack";
@@ -18,6 +19,7 @@ export function TabNavigator(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  useIncomingFiles();
   return (
     <Tab.Navigator
       screenOptions={{

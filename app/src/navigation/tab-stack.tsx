@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
+import { ImportPreviewScreen } from "@/components/import/import-preview-screen";
+import { ImportTrackScreen } from "@/components/import/import-track-screen";
 import { MapScreen } from "@/components/map/map-screen";
 import { AboutScreen } from "@/components/settings/about-screen";
 import { SettingsScreen } from "@/components/settings/settings-screen";
@@ -25,6 +27,9 @@ export function TabStack({ homeScreen }: Props): ReactElement {
 
       <Stack.Screen name="SettingsHome" component={SettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+
+      <Stack.Screen name="ImportPreview" component={ImportPreviewScreen} getId={({ params }) => params.importId} />
+      <Stack.Screen name="ImportTrack" component={ImportTrackScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,5 +1,6 @@
 import { startConnectionMonitor } from "./connection/connection-monitor";
 import type { ServiceContext } from "./context";
+import { startTemporaryFileCleanup } from "./gpx/temporary-files";
 import { startLocationAccessMonitor } from "./location/access-monitor";
 import { startPhotoRecovery } from "./photo/add-photos";
 import { startSummitDetection } from "./summit/detection-job";
@@ -12,6 +13,7 @@ const BACKGROUND_JOBS: BackgroundJob[] = [
   startLocationAccessMonitor,
   startPhotoRecovery,
   startSummitDetection,
+  startTemporaryFileCleanup,
 ];
 
 export function startBackgroundJobs(context: ServiceContext): () => void {

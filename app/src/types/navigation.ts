@@ -16,6 +16,9 @@ export type StackParamList = {
   HikeDetail: { hikeId: string };
   CollectionDetail: { collectionId: string };
 
+  ImportPreview: { importId: string };
+  ImportTrack: { importId: string; candidateId: string };
+
   SummitsHome: undefined;
   SummitDetail: { summitId: string };
 

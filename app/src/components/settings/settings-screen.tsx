@@ -8,6 +8,7 @@ import { Screen } from "@/components/layout/screen";
 import { ScrollContent } from "@/components/layout/scroll-content";
 import type { ScreenProps } from "@/types/navigation";
 
+import { DataPanel } from "./data-panel";
 import { DisplayPanel } from "./display-panel";
 
 export function SettingsScreen({ navigation }: ScreenProps<"SettingsHome">): ReactElement {
@@ -15,6 +16,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"SettingsHome">): Rea
   return (
     <Screen title={t("common.tabs.settings")}>
       <ScrollContent>
+        <DataPanel />
         <DisplayPanel />
         <Panel>
           <RowGroup>

@@ -1,5 +1,6 @@
 export { common } from "./common";
 export { community } from "./community";
+export { gpx } from "./gpx";
 export { hike } from "./hike";
 export { location } from "./location";
 export { map } from "./map";

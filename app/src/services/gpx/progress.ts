@@ -21,6 +21,10 @@ export function createProgressReporter(signal: AbortSignal, onProgress: (fractio
 }
 
 /** The reporter of a step that starts at `startFraction` of the task and takes `share` of it. */
-export function scaleProgress(reportProgress: ProgressReporter, startFraction: number, share: number): ProgressReporter {
+export function scaleProgress(
+  reportProgress: ProgressReporter,
+  startFraction: number,
+  share: number,
+): ProgressReporter {
   return (fraction) => reportProgress(startFraction + fraction * share);
 }

@@ -3,7 +3,8 @@ import { findDuplicateHike } from "@/db/hike-repository";
 import type { ServiceContext } from "@/services/context";
 import type { Track } from "@/types/geo";
 import { createPreviewLine } from "@/utils/geo/preview-line";
-import type { GpxDocument, GpxTrack, TrackRepairs } from "@/utils/gpx/parse-gpx";
+import type { GpxDocument, GpxTrack } from "@/utils/gpx/parse-gpx";
+import { sumRepairs } from "@/utils/gpx/repairs";
 import { createTrackFingerprint } from "@/utils/hike/fingerprint";
 import { readTiming } from "@/utils/hike/timing";
 import { createRandomId } from "@/utils/record/ids";
@@ -100,17 +101,11 @@ function findDuplicate({ db }: ServiceContext, batch: ImportBatch, fingerprint: 
 }
 
 function mergeTracks(name: string, tracks: GpxTrack[]): GpxTrack {
-  const sumRepairs = (key: keyof TrackRepairs): number => tracks.reduce((sum, track) => sum + track.repairs[key], 0);
   return {
     name,
     notes: [...new Set(tracks.map((track) => track.notes))].filter(Boolean).join("\n\n"),
     segments: tracks.flatMap((track) => track.segments),
-    repairs: {
-      droppedPointCount: sumRepairs("droppedPointCount"),
-      splitStepCount: sumRepairs("splitStepCount"),
-      ignoredTimeCount: sumRepairs("ignoredTimeCount"),
-      ignoredElevationCount: sumRepairs("ignoredElevationCount"),
-    },
+    repairs: sumRepairs(tracks.map((track) => track.repairs)),
   };
 }
 

@@ -18,7 +18,9 @@ export function editCandidate(
   candidateId: string,
   changes: Partial<ImportCandidate>,
 ): FileResult[] {
-  return mapCandidates(results, (candidate) => (candidate.id === candidateId ? { ...candidate, ...changes } : candidate));
+  return mapCandidates(results, (candidate) =>
+    candidate.id === candidateId ? { ...candidate, ...changes } : candidate,
+  );
 }
 
 /** A duplicate is only ever selected on its own. */

@@ -68,7 +68,8 @@ export async function saveImport(context: ServiceContext, importId: string): Pro
       if (signal.aborted) break;
     }
   }
-  if (outcome.status !== "completed") updateSession(context, importId, { phase: "ready", results: [...unsavedResults] });
+  if (outcome.status !== "completed")
+    updateSession(context, importId, { phase: "ready", results: [...unsavedResults] });
   return outcome;
 }
 

@@ -1,13 +1,14 @@
 import type { PreviewLine } from "@/types/geo";
 import type { IsoDate, TrackStatistics } from "@/types/records";
 import type { GpxErrorCode } from "@/utils/gpx/gpx-error";
-import type { TrackRepairs } from "@/utils/gpx/parse-gpx";
+import type { RepairCounts } from "@/utils/gpx/repairs";
 
 import type { ZipErrorCode } from "./unpack-zip";
 
 export type ImportSource = "gpx" | "community";
 export type ImportTarget = "hike" | "route";
-export type ImportErrorCode = GpxErrorCode | Exclude<ZipErrorCode, "notZip"> | "noGpxInZip" | "otherFormat" | "readFailed";
+export type ImportErrorCode =
+  GpxErrorCode | Exclude<ZipErrorCode, "notZip"> | "noGpxInZip" | "otherFormat" | "readFailed";
 
 /** What the user can change before saving. A hike needs a `localDate`. */
 export interface CandidateChoices {
@@ -27,7 +28,7 @@ export interface ImportCandidate extends CandidateChoices {
   statistics: TrackStatistics;
   previewLine: PreviewLine;
   fingerprint: string;
-  repairs: TrackRepairs;
+  repairs: RepairCounts;
   /** A hike in the archive, or an earlier track of this import, with the same points and times. */
   duplicate: { name: string; origin: "archive" | "import" } | null;
   isSelected: boolean;

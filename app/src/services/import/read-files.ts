@@ -109,6 +109,10 @@ async function catchFileError(fileName: string, task: Promise<FileResult[]>): Pr
   }
 }
 
+function matchesEntry(pattern: RegExp, entryPath: string): boolean {
+  return pattern.test(entryPath) && !MACOS_METADATA_PATTERN.test(entryPath);
+}
+
 function createErrorResult(name: string, errorCode: ImportErrorCode): FileResult {
   return { id: createRandomId(), name, errorCode, candidates: [], mergedCandidate: null, isMerged: false };
 }

@@ -5,19 +5,9 @@ import { calculateDistance } from "@/utils/geo/distance";
 import { GpxError } from "./gpx-error";
 import { decompressGzip, isGzip } from "./gzip";
 import { parseElevation, parseNumber, parseTime } from "./point-values";
+import { countRepair, MAX_STEP_M, type RepairCounts } from "./repairs";
 import { CONTINUATION_ATTRIBUTE, readXmlChunks } from "./xml-chunks";
 import { listElements, readText, type XmlElement } from "./xml-nodes";
-
-/** A longer step between two points starts a new track segment. */
-export const MAX_STEP_M = 100_000;
-
-/** What the importer changed, so that the preview can say so. */
-export interface TrackRepairs {
-  droppedPointCount: number;
-  splitStepCount: number;
-  ignoredTimeCount: number;
-  ignoredElevationCount: number;
-}
 
 export interface GpxTrack {
   /** Empty if the file names neither the track nor itself. */
@@ -25,7 +15,7 @@ export interface GpxTrack {
   notes: string;
   /** At least one segment, each with at least one point. */
   segments: Track;
-  repairs: TrackRepairs;
+  repairs: RepairCounts;
 }
 
 export interface GpxDocument {
@@ -77,8 +67,7 @@ function readRoot(draft: DocumentDraft, root: XmlElement): void {
 
 function readTrack(tracks: TrackDraft[], element: XmlElement): void {
   if (tracks.length === 0 || !isContinuation(element)) {
-    const repairs = { droppedPointCount: 0, splitStepCount: 0, ignoredTimeCount: 0, ignoredElevationCount: 0 };
-    tracks.push({ name: "", notes: "", segments: [], repairs, openSegment: null });
+    tracks.push({ name: "", notes: "", segments: [], repairs: {}, openSegment: null });
   }
   const track = tracks[tracks.length - 1];
   for (const child of listElements(element.childNodes)) {
@@ -102,9 +91,14 @@ function readSegment(track: TrackDraft, element: XmlElement): void {
 }
 
 function readPoint(track: TrackDraft, { attributes, childNodes }: XmlElement): void {
-  const point: TrackPoint = { lat: parseNumber(attributes?.lat), lon: parseNumber(attributes?.lon), ele: null, t: null };
+  const point: TrackPoint = {
+    lat: parseNumber(attributes?.lat),
+    lon: parseNumber(attributes?.lon),
+    ele: null,
+    t: null,
+  };
   if (!hasValidPosition(point)) {
-    track.repairs.droppedPointCount++;
+    countRepair(track.repairs, "droppedPoint");
     track.openSegment = null;
     return;
   }
@@ -112,10 +106,10 @@ function readPoint(track: TrackDraft, { attributes, childNodes }: XmlElement): v
     if (child.childNodes.length === 0) continue;
     if (child.localName === "ele") {
       point.ele = parseElevation(readText(child));
-      if (point.ele === null) track.repairs.ignoredElevationCount++;
+      if (point.ele === null) countRepair(track.repairs, "ignoredElevation");
     } else if (child.localName === "time") {
       point.t = parseTime(readText(child));
-      if (point.t === null) track.repairs.ignoredTimeCount++;
+      if (point.t === null) countRepair(track.repairs, "ignoredTime");
     }
   }
   appendPoint(track, point);
@@ -132,7 +126,7 @@ function appendPoint(track: TrackDraft, point: TrackPoint): void {
     segment.push(point);
     return;
   }
-  if (segment) track.repairs.splitStepCount++;
+  if (segment) countRepair(track.repairs, "splitStep");
   track.openSegment = [point];
   track.segments.push(track.openSegment);
 }
@@ -145,7 +139,7 @@ function completeDocument(draft: DocumentDraft): GpxDocument {
   const isRouteOnly = !draft.tracks.some(hasPoints);
   const usableTracks = (isRouteOnly ? draft.routes : draft.tracks).filter(hasPoints);
   if (usableTracks.length === 0) {
-    const hasDroppedPoints = [...draft.tracks, ...draft.routes].some(({ repairs }) => repairs.droppedPointCount > 0);
+    const hasDroppedPoints = [...draft.tracks, ...draft.routes].some(({ repairs }) => repairs.droppedPoint);
     if (hasDroppedPoints) throw new GpxError("noValidPoints");
     throw new GpxError(draft.hasWaypoints ? "waypointsOnly" : "noTrack");
   }

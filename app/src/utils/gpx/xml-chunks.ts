@@ -36,7 +36,9 @@ export function* readXmlChunks(bytes: Uint8Array): Generator<XmlChunk> {
     // While no cut succeeds the step doubles, which keeps the total time linear.
     const endOffset = offset + Math.max(CHUNK_SIZE_BYTES, pendingText.length);
     const hasMoreBytes = endOffset < bytes.length;
-    pendingText = (pendingText + decoder.decode(bytes.subarray(offset, endOffset), { stream: hasMoreBytes })).trimStart();
+    pendingText = (
+      pendingText + decoder.decode(bytes.subarray(offset, endOffset), { stream: hasMoreBytes })
+    ).trimStart();
     offset = endOffset;
     if (!hasMoreBytes) break;
     const { nodes, remainingText } = parseUpToLastPoint(pendingText);
