@@ -7,8 +7,11 @@ import { createElement } from "react";
 
 import { App } from "@/navigation/app";
 import { createDevicePlatform } from "@/platform/device/device-platform";
+import { defineLocationTask } from "@/platform/device/expo-location-provider";
+import { createLocationTask } from "@/services/recording/location-task";
 
 const platform = createDevicePlatform(process.env.EXPO_PUBLIC_API_URL);
 
+defineLocationTask(createLocationTask(platform));
 void preventAutoHideAsync();
 registerRootComponent(() => createElement(App, { platform }));

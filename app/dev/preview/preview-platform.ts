@@ -14,12 +14,14 @@ import { BrowserMapView, mountedMaps } from "./browser-map-view";
 import { BrowserPhotoPicker } from "./browser-photo-picker";
 import { BrowserSharing } from "./browser-sharing";
 import { configureMapLibre } from "./maplibre-setup";
+import { PreviewGps } from "./preview-gps";
 
 const AIRPLANE_MODE_KEY = "preview.airplaneMode";
 
 /** The stand-ins, with what the preview's controls and the end-to-end tests need beside them. */
 export interface PreviewPlatform extends StandInPlatform {
   database: BrowserDatabase;
+  gps: PreviewGps;
   mountedMaps: typeof mountedMaps;
   loadContext(): Promise<ServiceContext>;
 }
@@ -61,8 +63,10 @@ export function createPreviewPlatform(apiUrl: string): PreviewPlatform {
     DatePicker: BrowserDatePicker,
 
     database,
+    gps: new PreviewGps(standIns.location),
     mountedMaps,
     loadContext: () => loadServiceContext(platform),
   };
+  void platform.gps.start(platform);
   return platform;
 }

@@ -1,5 +1,6 @@
 import type { Platform } from "@/platform/platform";
 
+import { FakeNotifier } from "./fake-notifier";
 import { FakePhotoPicker } from "./fake-photo-picker";
 import { FakeSharing } from "./fake-sharing";
 import { FakeSystemSettings } from "./fake-system-settings";
@@ -16,6 +17,7 @@ export interface StandInPlatform extends Platform {
   connectivity: SimulatedNetwork;
 
   location: SimulatedLocationProvider;
+  notifier: FakeNotifier;
   systemSettings: FakeSystemSettings;
 
   documents: MemoryFileStorage;
@@ -37,6 +39,7 @@ export function createStandInPlatform(apiUrl: string, fetchResource: typeof fetc
     connectivity: network,
 
     location: new SimulatedLocationProvider(),
+    notifier: new FakeNotifier(),
     systemSettings: new FakeSystemSettings(),
 
     openDatabase: openMemoryDatabase,

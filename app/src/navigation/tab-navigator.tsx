@@ -10,6 +10,7 @@ import { useAppTheme } from "@/hooks/app/useAppTheme";
 import { useIncomingFiles } from "@/hooks/import/useIncomingFiles";
 import type { TabParamList } from "@/types/navigation";
 
+import { TabBar } from "./tab-bar";
 import { TabStack } from "./tab-stack";
 import { TABS } from "./tabs";
 
@@ -22,6 +23,7 @@ export function TabNavigator(): ReactElement {
   useIncomingFiles();
   return (
     <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.onSurfaceVariant,

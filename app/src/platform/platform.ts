@@ -9,6 +9,7 @@ import type { FileStorage } from "./file-storage";
 import type { KeyValueStorage } from "./key-value-storage";
 import type { LocationProvider } from "./location-provider";
 import type { MapViewProps } from "./map-view";
+import type { Notifier } from "./notifier";
 import type { PhotoPicker } from "./photo-picker";
 import type { Sharing } from "./sharing";
 import type { SystemSettings } from "./system-settings";
@@ -22,6 +23,7 @@ export interface Platform {
   connectivity: Connectivity;
 
   location: LocationProvider;
+  notifier: Notifier;
   systemSettings: SystemSettings;
 
   openDatabase(): Promise<Database>;

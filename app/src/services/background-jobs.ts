@@ -3,6 +3,7 @@ import type { ServiceContext } from "./context";
 import { startTemporaryFileCleanup } from "./gpx/temporary-files";
 import { startLocationAccessMonitor } from "./location/access-monitor";
 import { startPhotoRecovery } from "./photo/add-photos";
+import { startRecordingMonitor } from "./recording/recording-monitor";
 import { startSummitDetection } from "./summit/detection-job";
 
 /** Starts work that runs while the screens are mounted, and returns a function that stops it. */
@@ -11,6 +12,7 @@ type BackgroundJob = (context: ServiceContext) => () => void;
 const BACKGROUND_JOBS: BackgroundJob[] = [
   startConnectionMonitor,
   startLocationAccessMonitor,
+  startRecordingMonitor,
   startPhotoRecovery,
   startSummitDetection,
   startTemporaryFileCleanup,

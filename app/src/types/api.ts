@@ -14,4 +14,6 @@ export type RestrictionZone = Schemas["RestrictionZone"];
 export type RouteRequest = Schemas["RouteRequest"];
 export type RouteResponse = Schemas["RouteResponse"];
 export type SourceStatus = Schemas["SourceStatus"];
+export type WeatherForecast = Schemas["WeatherResponse"];
+export type WeatherHour = Schemas["WeatherHour"];
 export type ZoneType = Schemas["ZoneType"];

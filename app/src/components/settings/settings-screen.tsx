@@ -6,6 +6,7 @@ import { Panel } from "@/components/layout/panel";
 import { RowGroup } from "@/components/layout/row-group";
 import { Screen } from "@/components/layout/screen";
 import { ScrollContent } from "@/components/layout/scroll-content";
+import { AlertsPanel } from "@/components/recording/alerts-panel";
 import type { ScreenProps } from "@/types/navigation";
 
 import { DataPanel } from "./data-panel";
@@ -16,6 +17,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"SettingsHome">): Rea
   return (
     <Screen title={t("common.tabs.settings")}>
       <ScrollContent>
+        <AlertsPanel />
         <DataPanel />
         <DisplayPanel />
         <Panel>

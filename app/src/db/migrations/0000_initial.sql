@@ -76,6 +76,20 @@ CREATE TABLE `track` (
 	`encoded_track` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `recorded_point` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`segment_index` integer NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`ele` real,
+	`t` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `recording` (
+	`hike_id` text PRIMARY KEY NOT NULL,
+	`state` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `planned_route` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,

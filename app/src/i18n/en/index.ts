@@ -6,5 +6,6 @@ export { location } from "./location";
 export { map } from "./map";
 export { photo } from "./photo";
 export { plan } from "./plan";
+export { recording } from "./recording";
 export { settings } from "./settings";
 export { zones } from "./zones";

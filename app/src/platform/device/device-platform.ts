@@ -9,6 +9,7 @@ import { openExpoDatabase } from "./expo-database";
 import { expoDocumentPicker } from "./expo-document-picker";
 import { ExpoFileStorage } from "./expo-file-storage";
 import { expoLocationProvider } from "./expo-location-provider";
+import { createExpoNotifier } from "./expo-notifier";
 import { expoPhotoPicker } from "./expo-photo-picker";
 import { expoSharing } from "./expo-sharing";
 import { LinkingIncomingFiles } from "./linking-incoming-files";
@@ -27,6 +28,7 @@ export function createDevicePlatform(apiUrl: string | undefined): Platform {
     connectivity: { subscribe: (listener) => NetInfo.addEventListener(listener) },
 
     location: expoLocationProvider,
+    notifier: createExpoNotifier(),
     systemSettings: { openAppSettings: () => Linking.openSettings() },
 
     openDatabase: openExpoDatabase,

@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Sheet } from "@/components/dialog/sheet";
+import { Text } from "@/components/display/text";
+import { Button } from "@/components/form/button";
+import { RowGroup } from "@/components/layout/row-group";
+import type { RouteSummary } from "@/types/records";
+
+import { StartRouteRow } from "./start-route-row";
+
+interface Props {
+  routes: RouteSummary[];
+  /** `routeId` is null for a free recording. */
+  onStart(routeId: string | null): void;
+  onClose(): void;
+}
+
+export function StartSheet({ routes, onStart, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      title={t("recording.start.title")}
+      onClose={onClose}
+      footer={
+        <Button
+          isLarge
+          variant="record"
+          icon="record-circle-outline"
+          label={t("recording.start.free")}
+          onPress={() => onStart(null)}
+        />
+      }
+    >
+      <Text color="onSurfaceVariant">{t("recording.start.routeHint")}</Text>
+      <RowGroup>
+        {routes.map((route) => (
+          <StartRouteRow key={route.id} route={route} onPress={() => onStart(route.id)} />
+        ))}
+      </RowGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,117 @@
+export const recording = {
+  actions: {
+    record: "Record",
+    pause: "Pause",
+    resume: "Resume",
+    finish: "Finish",
+    discard: "Discard recording",
+    takePhoto: "Take a photo",
+    showProfile: "Show the elevation profile",
+    hideProfile: "Hide the elevation profile",
+    showWeather: "Show the weather warning",
+    openMap: "Opens the map",
+  },
+  status: { recording: "Recording", paused: "Paused" },
+  time: "Time",
+  progress: {
+    label: "Route completed",
+    completed: "{{percent}} completed",
+    remaining: "{{distance}} · {{duration}} to go",
+  },
+  names: { morning: "Morning hike", afternoon: "Afternoon hike", evening: "Evening hike" },
+  service: { title: "Recording your hike", body: "Cairnbook keeps recording while the screen is off." },
+  start: {
+    title: "Record a hike",
+    routeHint: "Follow a route to see your progress and be told when you leave it.",
+    free: "Record without a route",
+    failed: "Recording did not start",
+  },
+  disclosure: {
+    title: "Record with the screen off",
+    message:
+      "Cairnbook uses your location to record your track and to alert you, even when the app is closed or not in use. It does so only during a recording. Your track stays on this phone or in your own cloud; for weather alerts, your position is sent rounded to about 1 km.",
+    hint: "In the next step, choose “Always” or “Allow all the time”.",
+    accept: "Continue",
+    decline: "Not now",
+  },
+  gapWarning: {
+    message:
+      "Location is allowed only while you use the app. The track will have gaps while Cairnbook is in the background, and alerts may not reach you. Choose “Always” in Settings to prevent this.",
+    accept: "Record anyway",
+  },
+  switchRoute: {
+    title: "You are already recording",
+    message: "Follow this route from here on? The track that you have recorded so far is kept.",
+    confirm: "Follow route",
+  },
+  recovery: {
+    title: "Recording was interrupted",
+    message: "Cairnbook was closed or the phone switched off ({{time}}). Your track is safe.",
+  },
+  discard: {
+    title: "Discard this recording?",
+    message: "The track and the photos that you took on the way are deleted. This cannot be undone.",
+  },
+  empty: {
+    title: "No position recorded yet",
+    message:
+      "There was no usable GPS signal, so there is no track to save. Go on recording under open sky, or discard the recording and its photos.",
+  },
+  alerts: {
+    dismiss: "OK",
+    noAccess: "Nothing is being recorded. Your track so far is safe.",
+    offRoute: { title: "You are off route", message: "The route is {{distance}} to the {{direction}}." },
+    noSignal: { title: "No GPS signal since {{time}}", message: "Recording continues when it returns." },
+    searching: { title: "Looking for GPS…", message: "It is quickest under open sky." },
+    trackingFailed: { title: "GPS did not start", message: "Nothing is being recorded. Your track so far is safe." },
+    writeFailed: {
+      title: "Your track is not being saved",
+      message: "Free up storage and do not close Cairnbook. It saves the missing part as soon as it can.",
+    },
+    whileUsing: { title: "Your track may have gaps", message: "Location is allowed only while you use the app." },
+    notificationsOff: { title: "Notifications are off", message: "Alerts appear only in the app." },
+    restarted: {
+      title: "Recording has resumed",
+      message: "It was interrupted for a while. Open Cairnbook if your hike is over.",
+    },
+    watchdog: {
+      title: "No position for {{minutes}} minutes",
+      message: "Open Cairnbook to check that your hike is still being recorded.",
+    },
+  },
+  directions: {
+    N: "north",
+    NE: "north-east",
+    E: "east",
+    SE: "south-east",
+    S: "south",
+    SW: "south-west",
+    W: "west",
+    NW: "north-west",
+  },
+  weather: {
+    title: "Weather warning",
+    explanation: "Forecast for the next six hours around your position. Mountain weather can turn sooner.",
+    thunderstorm: "Thunderstorm from {{time}}",
+    wind: "Gusts up to {{speed}} from {{time}}",
+    precipitation: "Heavy rain or snow from {{time}}",
+    advice: {
+      thunderstorm: "Leave summits and ridges in good time.",
+      wind: "Avoid exposed sections and watch for falling branches.",
+      precipitation: "Paths get slippery and streams can rise quickly.",
+    },
+    updated: "Updated at {{time}}",
+    outdated: "Weather not updated since {{time}}",
+    neverUpdated: "Weather not updated since you started",
+    outdatedMessage: "Keep an eye on the sky.",
+  },
+  settings: {
+    title: "Alerts while recording",
+    weather: "Weather alerts",
+    weatherDescription: "Thunderstorms, strong gusts and heavy rain",
+    offRoute: "Off-route alerts",
+    offRouteDescription: "When you leave the route that you follow",
+    threshold: "Distance from the route",
+    allow: "Allow",
+  },
+};
