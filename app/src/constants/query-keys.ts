@@ -10,6 +10,7 @@ const mapData = ["mapData"] as const;
 export const queryKeys = {
   records,
   mapData,
+  lastKnownPosition: ["lastKnownPosition"],
   regions: [...mapData, "regions"],
   zones: (cells: GridCell[]) => [...mapData, "zones", cells],
   pois: (cells: GridCell[]) => [...mapData, "pois", cells],

@@ -13,6 +13,7 @@ import type { MapViewport } from "@/types/map";
 
 import { LayerSheet } from "./layer-sheet";
 import { MapButton } from "./map-button";
+import { SlopeLegend } from "./slope-legend";
 import { TopoMap, type TopoMapProps } from "./topo-map";
 
 interface Props extends Omit<TopoMapProps, "ref" | "isInteractive"> {
@@ -64,6 +65,7 @@ export function FullScreenMap({
         <View style={[styles.column, styles.notices]}>
           <OfflineStrip isFloating />
           {notices}
+          <SlopeLegend />
         </View>
         <View style={styles.column}>
           <MapButton icon="layers-outline" label={t("map.layers.title")} onPress={() => setIsLayerSheetOpen(true)} />

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Sheet } from "@/components/dialog/sheet";
 import type { IconName } from "@/components/display/icon";
 import { SwitchRow } from "@/components/form/switch-row";
 import { RowGroup } from "@/components/layout/row-group";
+import { SIZE, SPACING } from "@/constants/dimensions";
 import { SLOPE_BANDS, ZONE_COLORS } from "@/constants/map-colors";
 import { useSetting } from "@/hooks/settings/useSetting";
 import { useUpdateSettings } from "@/hooks/settings/useUpdateSettings";
@@ -44,10 +45,18 @@ export function LayerSheet({ onClose }: Props): ReactElement {
               value={toggles[key]}
               onChange={(isOn) => updateSettings({ mapLayers: { ...toggles, [key]: isOn } })}
             />
-            {legend && <Legend entries={legend} />}
+            {legend && (
+              <View style={styles.legend}>
+                <Legend entries={legend} />
+              </View>
+            )}
           </View>
         ))}
       </RowGroup>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  legend: { paddingLeft: SIZE.iconTile + SPACING.md, paddingBottom: SPACING.md },
+});

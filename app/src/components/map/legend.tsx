@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/display/text";
-import { RADIUS_ROUND, SIZE, SPACING } from "@/constants/dimensions";
+import { RADIUS_ROUND, SPACING } from "@/constants/dimensions";
 
 export interface LegendEntry {
   color: string;
@@ -13,7 +13,6 @@ interface Props {
   entries: LegendEntry[];
 }
 
-/** Colour keys, aligned with the text of the row above. */
 export function Legend({ entries }: Props): ReactElement {
   return (
     <View style={styles.legend}>
@@ -31,10 +30,7 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: "row",
     flexWrap: "wrap",
-    columnGap: SPACING.md,
-    rowGap: SPACING.sm,
-    paddingLeft: SIZE.iconTile + SPACING.md,
-    paddingBottom: SPACING.md,
+    gap: SPACING.sm,
   },
   entry: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   swatch: { width: SPACING.md, height: SPACING.md, borderRadius: RADIUS_ROUND },

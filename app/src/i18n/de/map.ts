@@ -6,7 +6,7 @@ export const map: typeof en = {
   scaleLabel: "Maßstab: {{distance}}",
   compass: "Karte nach Norden ausrichten",
   recenter: "Meinen Standort zeigen",
-  following: "Karte folgt meinem Standort",
+  stopFollowing: "Meinem Standort nicht mehr folgen",
   layers: {
     title: "Kartenebenen",
     relief: "Relief",
@@ -28,7 +28,8 @@ export const map: typeof en = {
   poi: {
     planRoute: "Route hierher planen",
     openSummit: "Im Gipfelbuch öffnen",
-    climbed: "Diesen Gipfel hast du bestiegen",
+    climbed: "Bestiegen",
+    directDistance: "Luftlinie",
     elevation: "Höhe",
     coordinates: "Koordinaten",
     kinds: {

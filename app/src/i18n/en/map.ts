@@ -4,7 +4,7 @@ export const map = {
   scaleLabel: "Scale: {{distance}}",
   compass: "Turn the map to north",
   recenter: "Show my position",
-  following: "Following my position",
+  stopFollowing: "Stop following my position",
   layers: {
     title: "Map layers",
     relief: "Relief",
@@ -26,7 +26,8 @@ export const map = {
   poi: {
     planRoute: "Plan a route here",
     openSummit: "Open in summit log",
-    climbed: "You have climbed this summit",
+    climbed: "Climbed",
+    directDistance: "Straight line",
     elevation: "Elevation",
     coordinates: "Coordinates",
     kinds: {

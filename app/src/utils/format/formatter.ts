@@ -1,3 +1,4 @@
+import type { LatLon } from "@/types/geo";
 import type { IsoDate } from "@/types/records";
 import type { UnitSystem } from "@/types/settings";
 
@@ -96,6 +97,11 @@ export class Formatter {
     if (sizeBytes < 1e6) return createMeasure(this.formatNumber(Math.ceil(sizeBytes / 1e3)), "kB");
     if (sizeBytes < 1e9) return createMeasure(this.formatNumber(sizeBytes / 1e6, sizeBytes < 1e7 ? 1 : 0), "MB");
     return createMeasure(this.formatNumber(sizeBytes / 1e9, 1), "GB");
+  }
+
+  /** Decimal degrees with a point in every locale, as other apps and rescue services read them. */
+  formatPosition({ lat, lon }: LatLon): string {
+    return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
   }
 
   formatDate(date: IsoDate, style: keyof typeof DATE_STYLES = "medium"): string {

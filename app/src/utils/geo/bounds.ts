@@ -1,6 +1,6 @@
 import type { BoundingBox, LatLon } from "@/types/geo";
 
-import { getLongitudeScale, METERS_PER_DEGREE } from "./distance";
+import { calculateDistance, getLongitudeScale, METERS_PER_DEGREE } from "./distance";
 
 const MAX_MERCATOR_LATITUDE = 85.0511;
 
@@ -35,4 +35,13 @@ export function containsPosition([west, south, east, north]: BoundingBox, { lat,
 export function intersectsBounds([west, south, east, north]: BoundingBox, other: BoundingBox): boolean {
   const [otherWest, otherSouth, otherEast, otherNorth] = other;
   return west <= otherEast && east >= otherWest && south <= otherNorth && north >= otherSouth;
+}
+
+export function getCenter([west, south, east, north]: BoundingBox): LatLon {
+  return { lat: (south + north) / 2, lon: (west + east) / 2 };
+}
+
+export function findNearestBounds(candidates: BoundingBox[], position: LatLon): BoundingBox | undefined {
+  const getDistanceM = (bounds: BoundingBox): number => calculateDistance(getCenter(bounds), position);
+  return [...candidates].sort((first, second) => getDistanceM(first) - getDistanceM(second)).at(0);
 }

@@ -3,7 +3,7 @@ import simplify from "simplify-js";
 import type { LatLon, PreviewLine } from "@/types/geo";
 import type { ScreenPoint } from "@/types/map";
 
-import { calculateBounds } from "./bounds";
+import { calculateBounds, getCenter } from "./bounds";
 import { toLatLon } from "./coordinates";
 import { getLongitudeScale } from "./distance";
 
@@ -23,7 +23,7 @@ export function createPreviewLine(lines: LatLon[][]): PreviewLine {
 /** Projects `line` into the centre of a square of `size` dp, north up and without distortion. */
 export function fitLineToSquare(line: PreviewLine, size: number, padding: number): ScreenPoint[][] {
   const [west, south, east, north] = calculateBounds(line.flat().map(toLatLon));
-  const center = { lat: (south + north) / 2, lon: (west + east) / 2 };
+  const center = getCenter([west, south, east, north]);
   const lonScale = getLongitudeScale(center.lat);
   const extentDegrees = Math.max((east - west) * lonScale, north - south, Number.EPSILON);
   const dpPerDegree = (size - 2 * padding) / extentDegrees;
