@@ -50,6 +50,10 @@ const DRAWINGS: Record<string, Drawing> = {
       drawLine("M11 8v4M11 15.2v.1", WHITE, 2),
     ].join(""),
   },
+  photo: drawBadge(
+    OVERLAY_COLORS.route,
+    `<path fill-rule="evenodd" d="M9.3 6.2h3.4l.9 1.4h1.8q1 0 1 1v5.6q0 1-1 1H6.6q-1 0-1-1V8.6q0-1 1-1h1.8zM8.8 11.2a2.2 2.2 0 1 0 4.4 0 2.2 2.2 0 1 0-4.4 0"/>`,
+  ),
   "route-arrow": { size: 8, content: drawLine("M3 2.2 5 4 3 5.8", WHITE, 1.3) },
 
   "texture-scree": drawScatteredMarks(

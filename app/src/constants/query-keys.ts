@@ -1,4 +1,5 @@
 import type { RouteRequest } from "@/types/api";
+import type { ArchiveFilter } from "@/types/archive";
 import type { GridCell } from "@/types/map-data";
 
 /** Prefix of every query on the user's records; any edit or sync invalidates them all. */
@@ -25,5 +26,13 @@ export const queryKeys = {
   route: (routeId: string | null) => [...records, "route", routeId],
 
   hike: (hikeId: string) => [...records, "hike", hikeId],
+  track: (hikeId?: string, hasTrack?: boolean) => ["track", hikeId, hasTrack],
+  archivePages: (filter: ArchiveFilter) => [...records, "archivePages", filter],
+  hikeTexts: [...records, "hikeTexts"],
+  hikeYears: [...records, "hikeYears"],
+  collections: [...records, "collections"],
+  collection: (collectionId: string) => [...records, "collection", collectionId],
+  summitLog: [...records, "summitLog"],
+  summit: (summitId: string) => [...records, "summit", summitId],
   climbedOsmIds: [...records, "climbedOsmIds"],
 } as const;

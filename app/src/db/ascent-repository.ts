@@ -1,6 +1,7 @@
 import { and, desc, eq, isNull } from "drizzle-orm";
 import { NIL as NIL_ID } from "uuid";
 
+import type { HikeAscent } from "@/types/archive";
 import type { Database } from "@/types/database";
 import type { Hike } from "@/types/records";
 import { deriveId } from "@/utils/record/ids";
@@ -10,7 +11,8 @@ import { getSummitId } from "@/utils/summit/summit-id";
 import { IS_ARCHIVED_HIKE } from "./hike-repository";
 import { hikes, tracks } from "./schema/hikes";
 import { ascents, summitChecks, summits } from "./schema/summits";
-import { eraseRecords, insertDerivedRecord } from "./synced-records";
+import { IS_CONFIRMED_ASCENT, IS_HIKE_OF_ASCENT } from "./summit-repository";
+import { deleteRecords, eraseRecords, insertDerivedRecord, isNotDeleted, saveRecord } from "./synced-records";
 
 /** The hikes whose summit detection is pending, latest first. */
 export function listUncheckedHikeIds(db: Database): string[] {
@@ -23,6 +25,10 @@ export function listUncheckedHikeIds(db: Database): string[] {
     .orderBy(desc(hikes.startedAt))
     .all()
     .map((hike) => hike.id);
+}
+
+export function isHikeChecked(db: Database, hikeId: string): boolean {
+  return db.select().from(summitChecks).where(eq(summitChecks.hikeId, hikeId)).get() !== undefined;
 }
 
 export function markHikeChecked(db: Database, hikeId: string): void {
@@ -49,6 +55,53 @@ export function saveDetectedSummits(
   }
 }
 
+/** The counted, suggested and removed ascents of a hike, in the order of time. */
+export function listAscentsOfHike(db: Database, hikeId: string): HikeAscent[] {
+  const { id, reachedAt, confirmed, deleted } = ascents;
+  return db
+    .select({ id, reachedAt, confirmed, deleted, summit: summits })
+    .from(ascents)
+    .innerJoin(summits, eq(summits.id, ascents.summitId))
+    .where(eq(ascents.hikeId, hikeId))
+    .orderBy(ascents.reachedAt, desc(summits.eleM))
+    .all()
+    .map((ascent) => ({ ...ascent, isFirst: ascent.id === findFirstAscentId(db, ascent.summit.id) }));
+}
+
+/** The hike of each suggested ascent, latest first. */
+export function listSuggestionHikeIds(db: Database): string[] {
+  return db
+    .select({ hikeId: ascents.hikeId })
+    .from(ascents)
+    .innerJoin(hikes, IS_HIKE_OF_ASCENT)
+    .where(and(isNotDeleted(ascents), eq(ascents.confirmed, false)))
+    .orderBy(desc(ascents.reachedAt))
+    .all()
+    .map((ascent) => ascent.hikeId);
+}
+
+/** Makes a suggested or removed ascent count. */
+export function confirmAscent(db: Database, ascentId: string): void {
+  const ascent = db.select().from(ascents).where(eq(ascents.id, ascentId)).get();
+  if (ascent) saveRecord(db, ascents, { ...ascent, confirmed: true });
+}
+
+/** The tombstone keeps later detection from adding the ascent again. */
+export function removeAscent(db: Database, ascentId: string): void {
+  deleteRecords(db, ascents, eq(ascents.id, ascentId));
+}
+
 export function eraseAscentsOfHike(db: Database, hikeId: string): void {
   eraseRecords(db, ascents, eq(ascents.hikeId, hikeId), { summitId: NIL_ID, reachedAt: 0, confirmed: false });
+}
+
+function findFirstAscentId(db: Database, summitId: string): string | undefined {
+  return db
+    .select({ id: ascents.id })
+    .from(ascents)
+    .innerJoin(hikes, IS_HIKE_OF_ASCENT)
+    .where(and(eq(ascents.summitId, summitId), IS_CONFIRMED_ASCENT))
+    .orderBy(ascents.reachedAt, ascents.id)
+    .limit(1)
+    .get()?.id;
 }

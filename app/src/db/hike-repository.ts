@@ -1,4 +1,4 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import type { Database } from "@/types/database";
 import type { Track } from "@/types/geo";
@@ -23,6 +23,8 @@ export interface CompletedHikeInput extends Pick<Hike, "id" | "name" | "source" 
 
 /** The condition for the hikes that lists and statistics include. */
 export const IS_ARCHIVED_HIKE = and(isNotDeleted(hikes), eq(hikes.status, "completed"));
+
+export const HIKE_YEAR = sql<number>`cast(substr(${hikes.localDate}, 1, 4) as integer)`;
 
 const ERASED_HIKE: Omit<Unstamped<Hike>, "id" | "source"> = {
   name: "",

@@ -1,12 +1,18 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
+import { ArchiveScreen } from "@/components/archive/archive-screen";
+import { CollectionDetailScreen } from "@/components/collection/collection-detail-screen";
+import { CollectionMembersScreen } from "@/components/collection/collection-members-screen";
+import { HikeScreen } from "@/components/hike/hike-screen";
 import { ImportPreviewScreen } from "@/components/import/import-preview-screen";
 import { ImportTrackScreen } from "@/components/import/import-track-screen";
 import { MapScreen } from "@/components/map/map-screen";
 import { AboutScreen } from "@/components/settings/about-screen";
 import { SettingsScreen } from "@/components/settings/settings-screen";
 import { ScreenErrorBoundary } from "@/components/status/screen-error-boundary";
+import { SummitDetailScreen } from "@/components/summit/summit-detail-screen";
+import { SummitsScreen } from "@/components/summit/summits-screen";
 import type { StackParamList } from "@/types/navigation";
 
 interface Props {
@@ -24,6 +30,15 @@ export function TabStack({ homeScreen }: Props): ReactElement {
       screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
     >
       <Stack.Screen name="MapHome" component={MapScreen} />
+
+      <Stack.Screen name="ArchiveHome" component={ArchiveScreen} />
+      <Stack.Screen name="HikeReview" component={HikeScreen} />
+      <Stack.Screen name="HikeDetail" component={HikeScreen} />
+      <Stack.Screen name="CollectionDetail" component={CollectionDetailScreen} />
+      <Stack.Screen name="CollectionMembers" component={CollectionMembersScreen} />
+
+      <Stack.Screen name="SummitsHome" component={SummitsScreen} />
+      <Stack.Screen name="SummitDetail" component={SummitDetailScreen} />
 
       <Stack.Screen name="SettingsHome" component={SettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />

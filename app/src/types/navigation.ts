@@ -15,6 +15,7 @@ export type StackParamList = {
   HikeReview: { hikeId: string };
   HikeDetail: { hikeId: string };
   CollectionDetail: { collectionId: string };
+  CollectionMembers: { collectionId: string };
 
   ImportPreview: { importId: string };
   ImportTrack: { importId: string; candidateId: string };

@@ -32,6 +32,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     flexShrink: 1,
+    maxWidth: "100%",
     gap: SPACING.xs,
     minHeight: SIZE.badge,
     paddingHorizontal: SPACING.sm,

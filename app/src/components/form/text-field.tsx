@@ -9,19 +9,32 @@ import { useAppTheme } from "@/hooks/app/useAppTheme";
 export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
   label: string;
+  /** For a field that a heading already names. Screen readers still read `label`. */
+  isLabelHidden?: boolean;
   hint?: string;
   error?: string;
 }
 
-export function TextField({ label, hint, error, onFocus, onBlur, style, ...inputProps }: TextFieldProps): ReactElement {
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  error,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: TextFieldProps): ReactElement {
   const { colors, dark } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.outline;
   return (
     <View style={styles.field}>
-      <Text variant="label" aria-hidden>
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text variant="label" aria-hidden>
+          {label}
+        </Text>
+      )}
       <TextInput
         {...inputProps}
         aria-label={label}

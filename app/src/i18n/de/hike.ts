@@ -4,7 +4,6 @@ export const hike: typeof en = {
   detailTitle: "Tour",
   reviewTitle: "Rückblick",
   savedToArchive: "Im Archiv gespeichert",
-  sources: { recorded: "Aufgezeichnet", gpx: "Importiert", community: "Aus einem Tourenbericht" },
   stats: { movingTime: "Gehzeit", totalTime: "Gesamtzeit", maxElevation: "Max. Höhe" },
   rename: "Tour umbenennen",
   notes: { title: "Notizen", placeholder: "Wetter, Begleitung, Tipps fürs nächste Mal …" },

@@ -2,7 +2,6 @@ export const hike = {
   detailTitle: "Hike",
   reviewTitle: "Hike review",
   savedToArchive: "Saved to your archive",
-  sources: { recorded: "Recorded", gpx: "Imported", community: "From a community report" },
   stats: { movingTime: "Moving time", totalTime: "Total time", maxElevation: "High point" },
   rename: "Rename hike",
   notes: { title: "Notes", placeholder: "Weather, company, what to remember next time…" },

@@ -1,3 +1,5 @@
+export { archive } from "./archive";
+export { collection } from "./collection";
 export { common } from "./common";
 export { community } from "./community";
 export { gpx } from "./gpx";
@@ -8,4 +10,5 @@ export { photo } from "./photo";
 export { plan } from "./plan";
 export { recording } from "./recording";
 export { settings } from "./settings";
+export { summit } from "./summit";
 export { zones } from "./zones";

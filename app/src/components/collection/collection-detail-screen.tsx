@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/form/button";
+import type { IconButtonProps } from "@/components/form/icon-button";
+import { Screen } from "@/components/layout/screen";
+import { DetailSkeleton } from "@/components/status/detail-skeleton";
+import { MissingRecord } from "@/components/status/missing-record";
+import { QueryContent } from "@/components/status/query-content";
+import { deleteCollection, updateCollection } from "@/db/collection-repository";
+import { useConfirmation } from "@/hooks/app/useConfirmation";
+import { useCollectionDetails } from "@/hooks/collection/useCollectionDetails";
+import { useRecordMutation } from "@/hooks/records/useRecordMutation";
+import type { ScreenProps } from "@/types/navigation";
+
+import { CollectionContent } from "./collection-content";
+import { CollectionDialog } from "./collection-dialog";
+
+export function CollectionDetailScreen({ navigation, route }: ScreenProps<"CollectionDetail">): ReactElement {
+  const { t } = useTranslation();
+  const { collectionId } = route.params;
+  const requestConfirmation = useConfirmation();
+  const detailsQuery = useCollectionDetails(collectionId);
+  const deletion = useRecordMutation(({ db }) => deleteCollection(db, collectionId));
+  const [isEditing, setIsEditing] = useState(false);
+  const collection = detailsQuery.data?.collection;
+
+  function confirmDeletion(): void {
+    requestConfirmation({
+      title: t("collection.delete.title"),
+      message: t("collection.delete.message"),
+      confirmLabel: t("common.actions.delete"),
+      isDestructive: true,
+      onConfirm: () => deletion.mutate(undefined, { onSuccess: () => navigation.goBack() }),
+    });
+  }
+
+  const actions: IconButtonProps[] = [
+    { icon: "pencil-outline", label: t("collection.edit"), onPress: () => setIsEditing(true) },
+    { icon: "trash-can-outline", label: t("collection.delete.action"), onPress: confirmDeletion },
+  ];
+  return (
+    <Screen
+      title={t("collection.detailTitle")}
+      onBack={navigation.goBack}
+      actions={collection && actions}
+      footer={
+        collection && (
+          <Button
+            label={t("collection.chooseHikes")}
+            icon="playlist-plus"
+            onPress={() => navigation.navigate("CollectionMembers", { collectionId })}
+          />
+        )
+      }
+    >
+      <QueryContent query={detailsQuery} skeleton={<DetailSkeleton />}>
+        {(details) =>
+          details ? <CollectionContent details={details} /> : <MissingRecord title={t("collection.missing")} />
+        }
+      </QueryContent>
+      {isEditing && collection && (
+        <CollectionDialog
+          collection={collection}
+          writeFields={(db, fields) => updateCollection(db, collectionId, fields)}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
+    </Screen>
+  );
+}

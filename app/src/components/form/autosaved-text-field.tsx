@@ -1,0 +1,25 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAutosavedText, type AutosaveOptions } from "@/hooks/records/useAutosavedText";
+
+import { TextField, type TextFieldProps } from "./text-field";
+
+type Props = AutosaveOptions & Pick<TextFieldProps, "label" | "placeholder" | "style">;
+
+/** A multi-line field for one text of a record. It has no Save button and no visible label. */
+export function AutosavedTextField({ recordId, storedText, writeText, ...fieldProps }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { text, hasFailed, changeText, saveText } = useAutosavedText({ recordId, storedText, writeText });
+  return (
+    <TextField
+      {...fieldProps}
+      isLabelHidden
+      multiline
+      value={text}
+      error={hasFailed ? t("common.status.saveFailed") : undefined}
+      onChangeText={changeText}
+      onBlur={saveText}
+    />
+  );
+}

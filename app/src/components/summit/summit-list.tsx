@@ -1,0 +1,62 @@
+import { FlashList } from "@shopify/flash-list";
+import { useMemo, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { ChipRow } from "@/components/form/chip-row";
+import { SearchField } from "@/components/form/search-field";
+import { Panel } from "@/components/layout/panel";
+import { EmptyState } from "@/components/status/empty-state";
+import { SCREEN_PADDING, SPACING } from "@/constants/dimensions";
+import type { SummitLog } from "@/services/summit/summit-log";
+import { searchSummits, sortSummits, SUMMIT_ORDERS, type SummitOrder } from "@/utils/summit/summit-log";
+
+import { AscentsChart } from "./ascents-chart";
+import { SummitRow } from "./summit-row";
+import { SummitTotalsPanel } from "./summit-totals-panel";
+
+interface Props {
+  /** Must have at least one summit. */
+  log: SummitLog;
+}
+
+export function SummitList({ log: { summits, ascentsByYear } }: Props): ReactElement {
+  const { t, i18n } = useTranslation();
+  const [order, setOrder] = useState<SummitOrder>("latest");
+  const [searchText, setSearchText] = useState("");
+  const sortedSummits = useMemo(() => sortSummits(summits, order, i18n.language), [summits, order, i18n.language]);
+  return (
+    <FlashList
+      data={searchSummits(sortedSummits, searchText)}
+      keyExtractor={(summit) => summit.id}
+      renderItem={({ item }) => <SummitRow summit={item} />}
+      keyboardShouldPersistTaps="handled"
+      // By default the list would scroll after the first visible row when the order changes.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={SCREEN_PADDING}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <SummitTotalsPanel summits={summits} />
+          <Panel title={t("summit.ascentsPerYear")}>
+            <AscentsChart yearCounts={ascentsByYear} />
+          </Panel>
+          <View style={styles.controls}>
+            <SearchField label={t("summit.search")} value={searchText} onChangeText={setSearchText} />
+            <ChipRow
+              label={t("summit.order.label")}
+              options={SUMMIT_ORDERS.map((value) => ({ value, label: t(`summit.order.${value}`) }))}
+              value={order}
+              onChange={setOrder}
+            />
+          </View>
+        </View>
+      }
+      ListEmptyComponent={<EmptyState illustration="signpost" title={t("summit.noMatch")} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+  controls: { gap: SPACING.xs },
+});

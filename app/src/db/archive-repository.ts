@@ -1,0 +1,111 @@
+/** Read-only queries over many hikes. None of them loads a track. */
+import { and, between, count, desc, eq, inArray, max, min, sql, sum, type SQL } from "drizzle-orm";
+
+import type { HikeSummary, HikeTotals } from "@/types/archive";
+import type { Database } from "@/types/database";
+
+import { HIKE_YEAR, IS_ARCHIVED_HIKE } from "./hike-repository";
+import { PHOTO_ORDER } from "./photo-repository";
+import { hikes, photos } from "./schema/hikes";
+import { ascents, summits } from "./schema/summits";
+import { IS_CONFIRMED_ASCENT } from "./summit-repository";
+import { isNotDeleted } from "./synced-records";
+
+/** Each given field narrows the selection. */
+export interface HikeSelection {
+  year?: number | null;
+  hikeIds?: string[];
+}
+
+export const HIKE_TOTALS_COLUMNS = {
+  hikeCount: count(hikes.id),
+  firstDate: min(hikes.localDate),
+  lastDate: max(hikes.localDate),
+  distanceM: sql<number>`total(${hikes.distanceM})`,
+  ascentM: sum(hikes.ascentM).mapWith(Number),
+  descentM: sum(hikes.descentM).mapWith(Number),
+  maxEleM: max(hikes.maxEleM),
+  movingTimeS: sum(hikes.movingTimeS).mapWith(Number),
+  totalTimeS: sum(hikes.totalTimeS).mapWith(Number),
+};
+
+/** Latest first. */
+export function listHikeSummaries(
+  db: Database,
+  selection: HikeSelection,
+  { limit, offset }: { limit: number; offset: number },
+): HikeSummary[] {
+  const { id, name, localDate, distanceM, ascentM, movingTimeS, previewLine } = hikes;
+  const coverPhotoQuery = db
+    .select({ id: photos.id })
+    .from(photos)
+    .where(and(eq(photos.hikeId, hikes.id), isNotDeleted(photos)))
+    .orderBy(...PHOTO_ORDER)
+    .limit(1);
+  const coverPhotoId = sql<string | null>`${coverPhotoQuery}`;
+  const rows = db
+    .select({ id, name, localDate, distanceM, ascentM, movingTimeS, previewLine, coverPhotoId })
+    .from(hikes)
+    .where(createCondition(selection))
+    .orderBy(desc(hikes.localDate), desc(hikes.startedAt), hikes.id)
+    .limit(limit)
+    .offset(offset)
+    .all();
+  const summitRows = db
+    .select({ hikeId: ascents.hikeId, name: summits.name })
+    .from(ascents)
+    .innerJoin(summits, eq(summits.id, ascents.summitId))
+    .where(and(inArray(ascents.hikeId, selectValues(rows.map((row) => row.id))), IS_CONFIRMED_ASCENT))
+    .orderBy(desc(summits.eleM))
+    .all();
+  return rows.map((row) => ({
+    ...row,
+    summitNames: summitRows.filter((summit) => summit.hikeId === row.id).map((summit) => summit.name),
+  }));
+}
+
+export function sumHikes(db: Database, selection: HikeSelection): HikeTotals {
+  const [totals] = db.select(HIKE_TOTALS_COLUMNS).from(hikes).where(createCondition(selection)).all();
+  return totals;
+}
+
+/** Latest first. */
+export function listHikeYears(db: Database): number[] {
+  return db
+    .selectDistinct({ year: HIKE_YEAR })
+    .from(hikes)
+    .where(IS_ARCHIVED_HIKE)
+    .orderBy(desc(HIKE_YEAR))
+    .all()
+    .map((row) => row.year);
+}
+
+/** The name, notes and summit names of each hike, as one text. */
+export function listHikeTexts(db: Database): { hikeId: string; text: string }[] {
+  const summitNamesQuery = db
+    .select({ names: sql`coalesce(group_concat(${summits.name}, ' '), '')` })
+    .from(ascents)
+    .innerJoin(summits, eq(summits.id, ascents.summitId))
+    .where(and(eq(ascents.hikeId, hikes.id), IS_CONFIRMED_ASCENT));
+  return db
+    .select({
+      hikeId: hikes.id,
+      text: sql<string>`${hikes.name} || ' ' || ${hikes.notes} || ' ' || ${summitNamesQuery}`,
+    })
+    .from(hikes)
+    .where(IS_ARCHIVED_HIKE)
+    .all();
+}
+
+function createCondition({ year, hikeIds }: HikeSelection): SQL | undefined {
+  return and(
+    IS_ARCHIVED_HIKE,
+    year ? between(hikes.localDate, `${year}-01-01`, `${year}-12-31`) : undefined,
+    hikeIds ? inArray(hikes.id, selectValues(hikeIds)) : undefined,
+  );
+}
+
+/** Binds `values` as one parameter; thousands of parameters would be slow to prepare. */
+function selectValues(values: string[]): SQL {
+  return sql`(select value from json_each(${JSON.stringify(values)}))`;
+}

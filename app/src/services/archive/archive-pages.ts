@@ -1,0 +1,40 @@
+import { queryKeys } from "@/constants/query-keys";
+import { listHikeSummaries, listHikeTexts, sumHikes, type HikeSelection } from "@/db/archive-repository";
+import type { ServiceContext } from "@/services/context";
+import type { ArchiveFilter, HikeSummary, HikeTotals } from "@/types/archive";
+import { containsAllTerms, normalizeSearchText, parseSearchTerms } from "@/utils/archive/search";
+
+const PAGE_SIZE = 30;
+
+export interface ArchivePage {
+  hikes: HikeSummary[];
+  /** Of all hikes that match the filter. Only the first page has them. */
+  totals: HikeTotals | null;
+  nextOffset: number | null;
+}
+
+export async function loadArchivePage(
+  context: ServiceContext,
+  { searchText, year }: ArchiveFilter,
+  offset = 0,
+): Promise<ArchivePage> {
+  const terms = parseSearchTerms(searchText);
+  const selection: HikeSelection = { year, hikeIds: terms.length > 0 ? await searchHikes(context, terms) : undefined };
+  const hikes = listHikeSummaries(context.db, selection, { limit: PAGE_SIZE, offset });
+  return {
+    hikes,
+    totals: offset === 0 ? sumHikes(context.db, selection) : null,
+    nextOffset: hikes.length === PAGE_SIZE ? offset + PAGE_SIZE : null,
+  };
+}
+
+/** SQLite cannot ignore accents, so the texts are normalized here and cached until the next edit or sync. */
+async function searchHikes({ db, queryClient }: ServiceContext, terms: string[]): Promise<string[]> {
+  const hikeTexts = await queryClient.fetchQuery({
+    queryKey: queryKeys.hikeTexts,
+    queryFn: () => listHikeTexts(db).map(({ hikeId, text }) => ({ hikeId, text: normalizeSearchText(text) })),
+    staleTime: Infinity,
+    structuralSharing: false,
+  });
+  return hikeTexts.filter(({ text }) => containsAllTerms(text, terms)).map(({ hikeId }) => hikeId);
+}
