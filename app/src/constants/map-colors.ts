@@ -13,8 +13,8 @@ export const MAP_COLORS = {
   waterText: "#1D6699",
   rockLine: "#5F5B57",
 
-  reliefShadow: "rgba(42, 62, 92, 0.78)",
-  reliefHighlight: "rgba(255, 252, 226, 0.7)",
+  reliefShadow: "rgba(48, 66, 88, 0.68)",
+  reliefHighlight: "rgba(255, 252, 226, 0.6)",
   reliefAccent: "rgba(70, 76, 84, 0.08)",
   contour: "#A3713F",
   contourText: "#7F5226",

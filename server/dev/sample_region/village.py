@@ -3,7 +3,7 @@
 import numpy as np
 import shapely
 
-from dev.sample_region.grid import create_generator, round_corners
+from dev.sample_region.grid import create_generator, displace_midpoints, round_corners
 from dev.sample_region.osm_writer import Feature
 from dev.sample_region.places import Position, get_position
 
@@ -35,7 +35,7 @@ def create_village() -> list[Feature]:
     houses = _create_houses(list(streets.values()))
     built_up_area = shapely.union_all(houses).buffer(90).buffer(-65).simplify(3)
     return [
-        Feature(_create_road(VALLEY_ROAD), {"highway": "tertiary", "name": "Valley Road"}),
+        Feature(_create_road(VALLEY_ROAD, roughness=0.2), {"highway": "tertiary", "name": "Valley Road"}),
         *(Feature(line, {"highway": "residential", "name": name}) for name, line in streets.items()),
         *(Feature(area, {"landuse": "residential"}) for area in shapely.get_parts(built_up_area)),
         *(Feature(house, {"building": "house"}) for house in houses),
@@ -43,8 +43,9 @@ def create_village() -> list[Feature]:
     ]
 
 
-def _create_road(locations: list[str | Position]) -> shapely.LineString:
-    return round_corners(np.array([get_position(location) for location in locations]), 50)
+def _create_road(locations: list[str | Position], roughness: float = 0) -> shapely.LineString:
+    vertices = np.array([get_position(location) for location in locations])
+    return round_corners(displace_midpoints(vertices, "roads", roughness, depth=2), 50)
 
 
 def _create_houses(streets: list[shapely.LineString]) -> list[shapely.Geometry]:

@@ -96,3 +96,11 @@ def test_contour_interval_depends_on_the_zoom(sample_client, zoom, expected_inte
     lowest, second_lowest, *_ = fetch_properties(sample_client, tile, "contour")
 
     assert second_lowest["ele"] - lowest["ele"] == expected_interval_m
+
+
+def test_overlapping_areas_of_one_kind_leave_no_hole(client, import_map):
+    import_map(f"{NODES}w1 Tnatural=wood {RING}\nw2 Tlanduse=forest {RING}")
+
+    areas = [shapely.geometry.shape(item["geometry"]) for item in fetch_features(client, TILE, "landcover")]
+
+    assert shapely.union_all(shapely.get_parts(areas)).area > 500_000

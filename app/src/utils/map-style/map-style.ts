@@ -3,7 +3,7 @@ import type { StyleSpecification } from "@maplibre/maplibre-react-native";
 import type { UnitSystem } from "@/types/settings";
 
 import { createLabelLayers } from "./layers/label-layers";
-import { BORDER_LAYERS, BUILDING_LAYER, CLIFF_LAYERS, LAND_COVER_LAYERS } from "./layers/land-layers";
+import { BORDER_LAYERS, BUILDING_LAYER, CLIFF_LAYERS, GLACIER_LAYER, LAND_COVER_LAYERS } from "./layers/land-layers";
 import { ROAD_LAYERS } from "./layers/road-layers";
 import { CONTOUR_LAYER, COVERAGE_LAYERS, createReliefLayer, createSlopeLayer } from "./layers/terrain-layers";
 import { TRAIL_LAYERS } from "./layers/trail-layers";
@@ -33,6 +33,7 @@ export function createMapStyle({ tilesUrl, glyphsUrl, units, relief, slope }: Ma
       ...LAND_COVER_LAYERS,
       createReliefLayer(relief),
       CONTOUR_LAYER,
+      GLACIER_LAYER,
       ...COVERAGE_LAYERS,
       createSlopeLayer(slope),
       ...CLIFF_LAYERS,

@@ -21,9 +21,9 @@ const ELEVATION_TEXT: Expression = [
 
 /** In ascending priority. */
 const LAYERS: OverlayLayer[] = [
-  createBadgeLayer("parking", { iconZoom: 14, nameZoom: 16 }),
+  createBadgeLayer("parking", { iconZoom: 15, nameZoom: 16 }),
   createBadgeLayer("transit_stop", { iconZoom: 14, nameZoom: 16 }),
-  createBadgeLayer("water", { iconZoom: 13, nameZoom: 15 }),
+  createBadgeLayer("water", { iconZoom: 14, nameZoom: 15 }),
   createBadgeLayer("viewpoint", { iconZoom: 13, nameZoom: 14 }),
   createBadgeLayer("shelter", { iconZoom: 13, nameZoom: 14 }),
   createPeakLayer("poi-saddle", "saddle", ELEVATION_TEXT),

@@ -19,25 +19,40 @@ SIMPLIFICATION_TOLERANCE_UNITS = 1.2
 MIN_LINE_NAME_ZOOM = 13
 # Below MAX_ZOOM, a tile keeps the most important label of each kind in each cell of this grid.
 LABEL_GRID_SIZE = 12
-CONTOUR_INTERVAL_M_BY_ZOOM = {10: 200, 11: 100, 12: 100, 13: CONTOUR_INTERVAL_M, 14: CONTOUR_INTERVAL_M}
+CONTOUR_INTERVAL_M_BY_ZOOM = {10: 200, 11: 100, **dict.fromkeys([12, 13, 14], CONTOUR_INTERVAL_M)}
 
-# Features with equal attributes are merged. That shrinks the tile, and lets dashes and names run on
-# across the ends of OSM ways. Cliffs stay unmerged because their direction tells the lower side.
-FEATURES_SQL = """
-WITH merged AS (
-    SELECT source_layer, kind, grade, rank, nullif(is_tunnel, false) AS tunnel,
-        CASE WHEN :has_line_names OR kind = 'river' THEN name END AS name,
-        ST_CollectionExtract(ST_Collect(ST_ClipByBox2D({geometry}, {bounds}))) AS geometry
+# Areas are collected after ST_AsMVTGeom, which would turn the overlap of two polygons into a hole.
+AREAS_SQL = """
+WITH area AS (
+    SELECT source_layer, kind, rank, {geometry} AS geometry
     FROM map_feature
-    WHERE {geometry} && {bounds} AND min_zoom <= :zoom AND source_layer <> 'label'
-    GROUP BY 1, 2, 3, 4, 5, 6
-), joined AS (
-    SELECT source_layer, kind, grade, rank, tunnel, name,
-        CASE WHEN source_layer IN ('road', 'trail', 'waterway') THEN ST_LineMerge(geometry) ELSE geometry END
-    FROM merged
+    WHERE {geometry} && {bounds} AND min_zoom <= :zoom AND source_layer IN ('landcover', 'water', 'building')
+), collected AS (
+    SELECT source_layer, kind, rank, ST_CollectionExtract(ST_Collect({tile_geometry}), 3) AS geometry
+    FROM area
+    GROUP BY source_layer, kind, rank
 )
-SELECT ST_AsMVT(feature, source_layer, :extent ORDER BY rank, joined.kind, joined.name)
-FROM joined, LATERAL (SELECT kind, grade, tunnel, name, {tile_geometry}) AS feature
+SELECT ST_AsMVT(feature, source_layer, :extent ORDER BY rank, collected.kind)
+FROM collected, LATERAL (SELECT kind, geometry) AS feature
+GROUP BY source_layer
+"""
+# Lines with equal attributes are merged, so that dashes and names continue across the ends of OSM ways.
+# Cliffs are not, because merging may reverse the direction that indicates their lower side.
+LINES_SQL = """
+WITH collected AS (
+    SELECT source_layer, kind, grade, nullif(is_tunnel, false) AS tunnel,
+        CASE WHEN :has_line_names OR kind = 'river' THEN name END AS label,
+        ST_CollectionExtract(ST_Collect(ST_ClipByBox2D({geometry}, {bounds})), 2) AS lines
+    FROM map_feature
+    WHERE {geometry} && {bounds} AND min_zoom <= :zoom
+        AND source_layer IN ('waterway', 'cliff', 'boundary', 'road', 'trail')
+    GROUP BY source_layer, kind, grade, tunnel, label
+), merged AS (
+    SELECT *, CASE WHEN source_layer = 'cliff' THEN lines ELSE ST_LineMerge(lines) END AS geometry
+    FROM collected
+)
+SELECT ST_AsMVT(feature, source_layer, :extent ORDER BY merged.kind, label)
+FROM merged, LATERAL (SELECT kind, grade, tunnel, label AS name, {tile_geometry}) AS feature
 GROUP BY source_layer
 """
 LABELS_SQL = """
@@ -79,7 +94,8 @@ def render_base_tile(connection: Connection, snapshot: Snapshot, tile: Tile) -> 
     label_cell_size_m = size_m / (MAX_ZOOM_EXTENT if tile.zoom == MAX_ZOOM else LABEL_GRID_SIZE)
     # A vector tile is the concatenation of its encoded layers.
     content = (
-        _encode_layers(connection, tile, FEATURES_SQL, has_line_names=tile.zoom >= MIN_LINE_NAME_ZOOM)
+        _encode_layers(connection, tile, AREAS_SQL)
+        + _encode_layers(connection, tile, LINES_SQL, has_line_names=tile.zoom >= MIN_LINE_NAME_ZOOM)
         + _encode_layers(connection, tile, LABELS_SQL, label_cell_size_m=label_cell_size_m)
         + _encode_contours(connection, tile)
         + _encode_coverage(connection, snapshot, tile)

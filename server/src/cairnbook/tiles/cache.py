@@ -25,6 +25,9 @@ HEADROOM_RATIO = 0.1
 # Even an empty tile occupies an inode and a directory entry.
 MIN_FILE_SIZE_BYTES = 4096
 
+# One switch to a worker thread, where `aiofiles.open`, `read` and `close` take three.
+_read_file = aiofiles.os.wrap(Path.read_bytes)
+
 
 class TileKey(NamedTuple):
     """Identifies a cached tile. `version` is the snapshot's data version."""
@@ -59,10 +62,10 @@ class TileCache:
     async def read_tile(self, key: TileKey) -> bytes | None:
         """Return the cached content, or None."""
         try:
-            async with aiofiles.open(self._get_path(key), "rb") as file:
-                return await file.read()
+            content: bytes = await _read_file(self._get_path(key))
         except OSError:
             return None
+        return content
 
     async def write_tile(self, key: TileKey, content: bytes) -> None:
         """Store `content` atomically. A failure, such as a full disk, is only logged."""

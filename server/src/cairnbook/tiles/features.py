@@ -99,7 +99,7 @@ def _describe_trail(way: OsmWay, *, is_marked: bool) -> Row:
     is_pavement = grade == 1 and "sac_scale" not in way.tags
     if is_pavement and not is_marked:
         return FeatureClass(SourceLayer.ROAD, "footway", MAX_ZOOM)._asdict()
-    return {"grade": grade, "min_zoom": 10 if is_marked else 12}
+    return {"grade": grade, "min_zoom": 10 if is_marked or grade else 11}
 
 
 def _read_borders(extract: OsmExtract) -> Iterator[Row]:
@@ -119,7 +119,7 @@ def _read_areas(extract: OsmExtract) -> Iterator[Row]:
         elif feature_class := find_class(AREA_CLASSES, area.tags):
             yield _create_row(area.osm_id, feature_class, geometry) | {
                 "min_zoom": _calculate_min_zoom(feature_class, size_m, MIN_AREA_SIZE_PX),
-                "rank": -round(3 * math.log2(size_m)),
+                "rank": -round(size_m),
             }
             is_labelled = feature_class.kind in LABELLED_AREA_KINDS and "name" in area.tags
             # A river's name follows its centre line.

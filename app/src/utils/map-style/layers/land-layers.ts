@@ -34,6 +34,15 @@ export const LAND_COVER_LAYERS: LayerSpecification[] = [
   },
 ];
 
+/** Drawn over relief and contours, so that ice stays bright on shaded slopes. */
+export const GLACIER_LAYER: LayerSpecification = {
+  id: "glacier",
+  type: "fill",
+  ...selectSourceLayer("landcover"),
+  filter: hasKind("glacier"),
+  paint: { "fill-color": LAND_COVER_COLORS.glacier, "fill-opacity": 0.5 },
+};
+
 export const CLIFF_LAYERS: LayerSpecification[] = [
   {
     id: "cliff",

@@ -40,7 +40,7 @@ export function createPeakLayer(
       "text-line-height": 1.15,
       "text-anchor": "top",
       "text-offset": [0, 0.65],
-      "text-padding": interpolateByZoom({ 10: 10, 13: 2 }),
+      "text-padding": interpolateByZoom({ 9: 12, 11: 2 }),
       // From this zoom on, the symbol stays when its text has no room.
       "text-optional": ["step", ["zoom"], false, 13, true],
     },

@@ -19,7 +19,7 @@ export const CONTOUR_LAYER: LayerSpecification = {
       13: ["case", IS_INDEX_CONTOUR, 0.9, 0.45],
       17: ["case", IS_INDEX_CONTOUR, 1.6, 0.8],
     }),
-    "line-opacity": interpolateByZoom({ 10: 0.3, 13: 0.58, 15: 0.7 }),
+    "line-opacity": interpolateByZoom({ 10: 0.3, 12: ["case", IS_INDEX_CONTOUR, 0.5, 0.04], 13: 0.58, 15: 0.7 }),
   },
 };
 
