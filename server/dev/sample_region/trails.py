@@ -44,7 +44,7 @@ class SlopeTrail(NamedTuple):
 
 
 SLOPE_TRAILS = [
-    SlopeTrail(WEST_TRAILHEAD, "easyPeak", 0.24, T2 | {"name": "Marmot Trail"}),
+    SlopeTrail(WEST_TRAILHEAD, "easyPeak", 0.18, T2 | {"name": "Marmot Trail"}),
     SlopeTrail(NORTH_TRAILHEAD, "lakeShore", 0.19, T1 | {"name": "Lake Trail"}),
     SlopeTrail("lakeShore", LAKE_HEAD, 0.15, T1 | {"name": "Lake Trail"}),
     SlopeTrail("lakeShore", LAKE_WEST_SHORE, 0.15, UNGRADED),

@@ -7,11 +7,14 @@ from typing import Any, TypeVar
 
 import numpy as np
 import shapely
+from geoalchemy2.shape import to_shape
+from sqlalchemy import select
 
 from cairnbook.mercator import calculate_tile_size, project_positions
 from cairnbook.osm.context import ImportContext
 from cairnbook.osm.elevation_tag import parse_elevation_tag
 from cairnbook.osm.extract import ANY_VALUE, OsmExtract, OsmWay
+from cairnbook.osm.models import Region
 from cairnbook.osm.rows import replace_region_rows
 from cairnbook.routing.importer import read_marked_way_ids
 from cairnbook.routing.way_rules import is_closed_to_pedestrians, is_walkable, parse_grade
@@ -26,6 +29,7 @@ from cairnbook.tiles.feature_classes import (
 )
 from cairnbook.tiles.models import MapFeature
 from cairnbook.tiles.schemas import MAX_ZOOM
+from cairnbook.tiles.sea import build_sea_polygons
 
 Row = dict[str, Any]
 GeometryT = TypeVar("GeometryT", bound=shapely.Geometry)
@@ -42,7 +46,13 @@ MAX_POPULATION = 10**9
 def import_map_features(context: ImportContext) -> None:
     """Replace the region's map features."""
     extract = context.extract
-    rows = chain(_read_points(context), _read_lines(extract), _read_borders(extract), _read_areas(extract))
+    rows = chain(
+        _read_points(context),
+        _read_lines(extract),
+        _read_borders(extract),
+        _read_areas(extract),
+        _read_sea(context),
+    )
     replace_region_rows(context, MapFeature, rows)
 
 
@@ -129,6 +139,16 @@ def _read_areas(extract: OsmExtract) -> Iterator[Row]:
                 anchor = shapely.Point(shapely.maximum_inscribed_circle(geometry, size_m / 20).coords[0])
                 row = _create_row(area.osm_id, label_class, anchor)
                 yield row | {"name": area.tags["name"], "rank": -round(size_m)}
+
+
+def _read_sea(context: ImportContext) -> Iterator[Row]:
+    coastlines = [way.geometry for way in context.extract.read_ways({"natural": {"coastline"}})]
+    if not coastlines:
+        return
+    boundary = context.connection.scalars(select(Region.boundary).where(Region.id == context.region_id)).one()
+    feature_class = FeatureClass(SourceLayer.WATER, "sea", 0)
+    for index, polygon in enumerate(build_sea_polygons(coastlines, to_shape(boundary))):
+        yield _create_row(f"sea/{context.region_id}/{index}", feature_class, _project_geometry(polygon))
 
 
 def _create_row(osm_id: str, feature_class: FeatureClass, geometry: shapely.Geometry) -> Row:

@@ -85,10 +85,16 @@ const LANDSCAPE_NAME_LAYERS = [
   }),
 ];
 
-// The name moves aside for a POI in the centre of the settlement.
+// The name moves aside for a POI at its position, but only at zooms where that keeps it within the settlement.
 const SETTLEMENT_LAYOUT: SymbolLayerSpecification["layout"] = {
   "text-font": MAP_FONTS.bold,
-  "text-variable-anchor": ["center", "top", "bottom", "left", "right"],
+  "text-variable-anchor": [
+    "step",
+    ["zoom"],
+    ["literal", ["center"]],
+    13,
+    ["literal", ["center", "top", "bottom", "left", "right"]],
+  ],
   "text-radial-offset": 1.3,
 };
 
