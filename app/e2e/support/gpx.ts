@@ -42,6 +42,10 @@ export function createTrack(places: (LatLon & { eleM: number })[], startIso = "2
   return [points.map((point, index) => ({ ...point, t: Date.parse(startIso) + index * STEP_DURATION_MS }))];
 }
 
+export function removeTimes(track: Track): Track {
+  return track.map((segment) => segment.map((point) => ({ ...point, t: null })));
+}
+
 export function createFile(name: string, content: string | Uint8Array): TestFile {
   return { name, mimeType: "application/octet-stream", buffer: Buffer.from(content) };
 }

@@ -14,6 +14,14 @@ jest.mock("expo-localization", () => {
   const getLocales = () => [{ languageCode: "en", languageTag: "en-GB" }];
   return { getLocales, useLocales: getLocales };
 });
+// Seeing Node's Buffer, this library takes Expo's UTF-8-only TextDecoder for Node's. It is loaded as on a phone.
+jest.mock("@exodus/bytes/encoding.js", () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual("@exodus/bytes/encoding.js");
+  globalThis.Buffer = nodeBuffer;
+  return library;
+});
 
 // The query cache's timers run for minutes, and must not keep Jest alive.
 timeoutManager.setTimeoutProvider({

@@ -57,7 +57,9 @@ export async function createFileResult(
     distinctMembers.map((member) => member.track),
   );
   const trackPaths = distinctMembers.flatMap((member) => member.candidate.trackPaths);
-  return { ...result, mergedCandidate: createCandidate(context, batch, mergedTrack, trackPaths, isPlanned) };
+  const mergedCandidate = createCandidate(context, batch, mergedTrack, trackPaths, isPlanned);
+  // A file that was once saved merged must show as a duplicate, not as new separate tracks.
+  return { ...result, mergedCandidate, isMerged: mergedCandidate.duplicate?.origin === "archive" };
 }
 
 export async function loadCandidateTrack({ platform }: ServiceContext, trackPaths: string[]): Promise<Track> {

@@ -11,7 +11,7 @@ const MAX_ELEVATION_M = 9000;
 
 /** ISO 8601 in its extended or basic form. Also allows a space for the "T", and a zone named UTC or GMT. */
 const TIME_PATTERN =
-  /^(\d{4})[-/]?(0[1-9]|1[0-2])[-/]?(0[1-9]|[12]\d|3[01])[T ]([01]\d|2[0-4]):?([0-5]\d)(?::?([0-6]\d)(?:[.,](\d+))?)? ?(?:Z|UTC|GMT)?(?:([+-])([01]\d):?([0-5]\d)?)?$/i;
+  /^([12]\d{3})[-/]?(0[1-9]|1[0-2])[-/]?(0[1-9]|[12]\d|3[01])[T ]([01]\d|2[0-4]):?([0-5]\d)(?::?([0-6]\d)(?:[.,](\d+))?)? ?(?:Z|UTC|GMT)?(?:([+-])([01]\d):?([0-5]\d)?)?$/i;
 
 /** NaN unless `text` is a number. `Number` alone reads blank text as 0. */
 export function parseNumber(text: string | undefined): number {

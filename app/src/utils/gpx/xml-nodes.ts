@@ -31,8 +31,10 @@ const parser = new XMLParser({
 
 /** Returns the top-level nodes, or null if `text` is not well-formed. The parser alone accepts truncated input. */
 export function parseXml(text: string): XmlNode[] | null {
+  // The parser discards indentation anyway, but far more slowly. In a CDATA section the same characters are content.
+  const compactText = text.includes("<![CDATA[") ? text : text.replace(/>\s+</g, "><");
   try {
-    return XMLValidator.validate(text) === true ? parser.parse(text) : null;
+    return XMLValidator.validate(compactText) === true ? parser.parse(compactText) : null;
   } catch {
     return null;
   }
