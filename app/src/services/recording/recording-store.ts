@@ -8,8 +8,6 @@ import { indexRoute, type IndexedRoute } from "@/utils/recording/indexed-route";
 import { EMPTY_LIVE_TRACK, extendLiveTrack } from "@/utils/recording/live-track";
 import type { RecordedPoint, Recording, RecordingUpdate } from "@/utils/recording/recording";
 
-import { cancelNotifications, notifyAlert } from "./notifications";
-
 export const recordingAtom = atom<Recording | null>(null);
 export const liveTrackAtom = atom(EMPTY_LIVE_TRACK);
 export const boundRouteAtom = atom<IndexedRoute | null>(null);
@@ -38,7 +36,7 @@ export function refreshBoundRoute({ db, store }: ServiceContext): void {
   store.set(boundRouteAtom, route && indexRoute(route));
 }
 
-/** Does not throw: after a failed write the recording and its alerts continue in memory, and the user is told. */
+/** Does not throw: after a failed write the recording and its alerts continue in memory. */
 export function commitUpdate(context: ServiceContext, { recording, points }: RecordingUpdate): void {
   const { db, store, platform } = context;
   const failure = store.get(writeFailureAtom);
@@ -46,10 +44,8 @@ export function commitUpdate(context: ServiceContext, { recording, points }: Rec
   try {
     saveRecordingUpdate(db, { recording, points: unsavedPoints });
     store.set(writeFailureAtom, null);
-    if (failure) void cancelNotifications(platform, ["writeFailed"]);
   } catch {
     store.set(writeFailureAtom, { failedAt: failure?.failedAt ?? platform.location.getTime(), unsavedPoints });
-    if (!failure) void notifyAlert(context, { kind: "writeFailed" });
   }
   store.set(recordingAtom, recording);
   store.set(liveTrackAtom, (track) => extendLiveTrack(track, points));
