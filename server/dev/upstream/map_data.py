@@ -17,8 +17,8 @@ OPEN_SEA_BOUNDS = BOUNDS.expand(5)
 class FakeOsmClient:
     """Finds nothing in the open sea around the sample region, and is unavailable elsewhere."""
 
-    async def fetch_areas(self, bounds: BoundingBox, filters: list[TagFilter]) -> list[OsmFeature]:
-        """Return no areas."""
+    async def fetch_geometries(self, bounds: BoundingBox, filters: list[TagFilter]) -> list[OsmFeature]:
+        """Return no geometries."""
         return await self.fetch_points(bounds, filters)
 
     async def fetch_points(self, bounds: BoundingBox, filters: list[TagFilter]) -> list[OsmFeature]:

@@ -38,7 +38,7 @@ async def test_queries_the_filters_in_a_south_west_north_east_box(overpass_clien
 async def test_also_queries_the_areas_that_enclose_the_box(overpass_client, respx_mock):
     route = mock_overpass(respx_mock, [])
 
-    await overpass_client.fetch_areas(BOUNDS, FILTERS)
+    await overpass_client.fetch_geometries(BOUNDS, FILTERS)
 
     assert "is_in(47.125,9.125)" in get_sent_query(route)
 
@@ -61,7 +61,7 @@ async def test_joins_the_ways_of_a_relation_into_a_polygon_with_a_hole(overpass_
     ]
     mock_overpass(respx_mock, [{"type": "relation", "id": 5, "members": members}])
 
-    [feature] = await overpass_client.fetch_areas(BOUNDS, FILTERS)
+    [feature] = await overpass_client.fetch_geometries(BOUNDS, FILTERS)
 
     assert feature.geometry.equals(shapely.box(0, 0, 4, 4) - hole)
 
@@ -70,7 +70,7 @@ async def test_an_open_way_is_no_area(overpass_client, respx_mock):
     geometry = create_overpass_geometry([(0, 0), (4, 0), (4, 4)])
     mock_overpass(respx_mock, [{"type": "way", "id": 5, "geometry": geometry}])
 
-    assert await overpass_client.fetch_areas(BOUNDS, FILTERS) == []
+    assert await overpass_client.fetch_geometries(BOUNDS, FILTERS) == []
 
 
 async def test_a_quota_of_zero_disables_overpass(upstream_settings, respx_mock):

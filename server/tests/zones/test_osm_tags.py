@@ -1,16 +1,19 @@
 import pytest
 import shapely
 
-from cairnbook.zones.osm_tags import convert_osm_area
+from cairnbook.zones.building import get_zone_geometry
+from cairnbook.zones.osm_tags import convert_osm_object
 from cairnbook.zones.schemas import Season
 from tests.upstream_responses import SQUARE
 
 RESERVE = {"leisure": "nature_reserve"}
 REST_ZONE = {"boundary": "protected_area", "protect_class": "14"}
+CLOSED_TRAIL = {"highway": "path", "access:conditional": "no @ (Mar 15 - Sep 15)"}
+TRAIL_LINE = shapely.LineString([(9, 47), (9, 47.01)])
 
 
 def convert_tags(tags):
-    return convert_osm_area("way/1", tags, SQUARE)
+    return convert_osm_object("way/1", tags, SQUARE)
 
 
 @pytest.mark.parametrize(
@@ -87,4 +90,23 @@ def test_drops_a_website_that_is_no_web_url():
 def test_repairs_a_self_intersecting_outline():
     outline = shapely.Polygon([(9, 47), (9.1, 47.1), (9.1, 47), (9, 47.1)])
 
-    assert len(convert_osm_area("way/1", RESERVE, outline).polygon.coordinates) == 2
+    assert len(convert_osm_object("way/1", RESERVE, outline).polygon.coordinates) == 2
+
+
+def test_a_conditionally_closed_trail_is_a_seasonal_closure():
+    zone = convert_osm_object("way/1", CLOSED_TRAIL, TRAIL_LINE)
+
+    assert (zone.type, zone.seasons) == ("closure", [Season(start="03-15", end="09-15")])
+
+
+@pytest.mark.parametrize(("lat", "expected"), [(47.005, True), (47, False), (47.01, False)])
+def test_a_closure_covers_its_trail_except_the_junctions(lat, expected):
+    zone = convert_osm_object("way/1", CLOSED_TRAIL, TRAIL_LINE)
+
+    assert get_zone_geometry(zone).intersects(shapely.Point(9, lat)) is expected
+
+
+def test_a_trail_whose_condition_does_not_restrict_hikers_is_no_closure():
+    tags = {"highway": "track", "access:conditional": "destination @ (06:00-09:00)"}
+
+    assert convert_osm_object("way/1", tags, TRAIL_LINE) is None

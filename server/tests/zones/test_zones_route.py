@@ -13,6 +13,7 @@ from tests.upstream_responses import (
     SQUARE,
     create_bulk_feature,
     create_feature,
+    create_overpass_geometry,
     create_overpass_way,
     create_rest_zone_feature,
     mock_overpass,
@@ -164,6 +165,26 @@ def test_returns_a_zone_of_the_region_and_of_overpass_once(upstream_client, resp
     mock_overpass(respx_mock, [create_overpass_way(1, RESERVE_TAGS)])
 
     assert list_names(upstream_client) == ["Ried"]
+
+
+def test_returns_a_closed_trail_of_an_imported_region(client, engine, settings, import_steps):
+    import_steps.append(("Zones", import_osm_zones))
+    opl = """
+        n1 x9.02 y47.02
+        n2 x9.03 y47.02
+        w1 Thighway=path,name=Riedweg,foot:conditional=no%40%May Nn1,n2
+    """
+    import_opl(engine, settings, opl)
+
+    assert list_names(client) == ["Riedweg"]
+
+
+def test_returns_a_closed_trail_from_overpass(upstream_client, respx_mock):
+    tags = {"highway": "path", "name": "Riedweg", "foot:conditional": "no @ May"}
+    geometry = create_overpass_geometry([(9.02, 47.02), (9.03, 47.02)])
+    mock_overpass(respx_mock, [{"type": "way", "id": 1, "tags": tags, "geometry": geometry}])
+
+    assert list_names(upstream_client) == ["Riedweg"]
 
 
 def test_the_live_layer_supersedes_the_bulk_file(upstream_client, respx_mock, engine, write_bulk_file):

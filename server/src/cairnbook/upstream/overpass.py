@@ -29,8 +29,8 @@ class OsmFeature(NamedTuple):
 class OsmClient(Protocol):
     """A source of the OSM objects that match any of `filters`. Its methods raise UpstreamError."""
 
-    async def fetch_areas(self, bounds: BoundingBox, filters: list[TagFilter]) -> list[OsmFeature]:
-        """Return the whole of each area that intersects `bounds`."""
+    async def fetch_geometries(self, bounds: BoundingBox, filters: list[TagFilter]) -> list[OsmFeature]:
+        """Return the whole of each area, and the line of each highway, that intersects `bounds`."""
 
     async def fetch_points(self, bounds: BoundingBox, filters: list[TagFilter]) -> list[OsmFeature]:
         """Return each object in `bounds` as the centre of its envelope."""
@@ -83,8 +83,8 @@ class OverpassClient:
             "Overpass", settings, timeout_s=REQUEST_TIMEOUT_S, max_connections=1, quota=quota
         )
 
-    async def fetch_areas(self, bounds: BoundingBox, filters: list[TagFilter]) -> list[OsmFeature]:
-        """Return the whole of each area that intersects `bounds`."""
+    async def fetch_geometries(self, bounds: BoundingBox, filters: list[TagFilter]) -> list[OsmFeature]:
+        """Return the whole of each area, and the line of each highway, that intersects `bounds`."""
         # A box finds only outlines that enter it; `is_in` adds the areas that enclose it.
         center = f"{(bounds.south + bounds.north) / 2},{(bounds.west + bounds.east) / 2}"
         statements = "".join(
@@ -92,7 +92,7 @@ class OverpassClient:
             for condition in map(_format_filter, filters)
         )
         elements = await self._run_query(f"is_in({center})->.enclosing;({statements});out geom;")
-        return await run_in_threadpool(_convert_areas, elements)
+        return await run_in_threadpool(_convert_geometries, elements)
 
     async def fetch_points(self, bounds: BoundingBox, filters: list[TagFilter]) -> list[OsmFeature]:
         """Return each object in `bounds` as the centre of its envelope."""
@@ -117,8 +117,14 @@ def _format_box(bounds: BoundingBox) -> str:
 
 
 def _format_filter(tag_filter: TagFilter) -> str:
-    patterns = {key: "|".join(sorted(values)) for key, values in tag_filter.items()}
-    return "".join(f'["{key}"~"^({pattern})$"]' for key, pattern in patterns.items())
+    return "".join(_format_tag(key, values) for key, values in tag_filter.items())
+
+
+def _format_tag(key: str, values: set[str] | None) -> str:
+    if values is None:
+        return f'["{key}"]'
+    pattern = "|".join(sorted(values))
+    return f'["{key}"~"^({pattern})$"]'
 
 
 def _convert_points(elements: list[Element]) -> list[OsmFeature]:
@@ -131,17 +137,21 @@ def _convert_points(elements: list[Element]) -> list[OsmFeature]:
     return features
 
 
-def _convert_areas(elements: list[Element]) -> list[OsmFeature]:
-    features = [OsmFeature(f"{item.type}/{item.id}", item.tags, _assemble_area(item)) for item in elements]
+def _convert_geometries(elements: list[Element]) -> list[OsmFeature]:
+    features = [
+        OsmFeature(f"{item.type}/{item.id}", item.tags, _assemble_geometry(item)) for item in elements
+    ]
     return [feature for feature in features if not feature.geometry.is_empty]
 
 
-def _assemble_area(element: Element) -> BaseGeometry:
-    """Join the element's ways into rings; a ring inside another is a hole. Open ways yield no area."""
+def _assemble_geometry(element: Element) -> BaseGeometry:
+    """Return a highway's line, or the area that the element's ways enclose; an inner ring is a hole."""
     ring_parts = [member.geometry for member in element.members if member.role in ("outer", "inner", "")]
     lines = [
         shapely.LineString([(position.lon, position.lat) for position in positions])
         for positions in (element.geometry, *ring_parts)
         if len(positions) > 1
     ]
+    if element.type == "way" and "highway" in element.tags and lines:
+        return lines[0]
     return shapely.build_area(shapely.union_all(lines))

@@ -1,16 +1,18 @@
 """Imports the zones of an OSM extract and of the Swiss bulk file."""
 
+from collections.abc import Iterator
 from pathlib import Path
 
 from geoalchemy2.shape import from_shape
 from sqlalchemy import Engine, delete, insert, or_
 
 from cairnbook.osm.context import ImportContext
+from cairnbook.osm.extract import OsmArea, OsmExtract, OsmWay
 from cairnbook.osm.rows import replace_region_rows
 from cairnbook.upstream.tag_filters import create_tag_selector
 from cairnbook.zones.building import get_zone_geometry, get_zone_key
 from cairnbook.zones.models import OfficialZone, OsmZone
-from cairnbook.zones.osm_tags import ZONE_FILTERS, convert_osm_area
+from cairnbook.zones.osm_tags import AREA_FILTERS, TRAIL_FILTERS, convert_osm_object
 from cairnbook.zones.repository import dump_attributes
 from cairnbook.zones.swiss.bulk_file import read_bulk_file
 
@@ -19,10 +21,15 @@ def import_osm_zones(context: ImportContext) -> None:
     """Replace the region's zones."""
     rows = (
         {"id": zone.id, "geometry": get_zone_geometry(zone), "attributes": dump_attributes(zone)}
-        for area in context.extract.read_areas(create_tag_selector(ZONE_FILTERS))
-        if (zone := convert_osm_area(area.osm_id, area.tags, area.geometry))
+        for osm_object in _read_objects(context.extract)
+        if (zone := convert_osm_object(osm_object.osm_id, osm_object.tags, osm_object.geometry))
     )
     replace_region_rows(context, OsmZone, rows)
+
+
+def _read_objects(extract: OsmExtract) -> Iterator[OsmArea | OsmWay]:
+    yield from extract.read_areas(create_tag_selector(AREA_FILTERS))
+    yield from extract.read_ways(create_tag_selector(TRAIL_FILTERS))
 
 
 def import_official_zones(engine: Engine, path: Path) -> int:

@@ -1,4 +1,4 @@
-"""Reads the restrictions for pedestrians from an OSM area's access tags."""
+"""Reads the restrictions for pedestrians from an OSM object's access tags."""
 
 import re
 from collections.abc import Mapping

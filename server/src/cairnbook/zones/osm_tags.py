@@ -1,13 +1,16 @@
-"""Maps OSM areas to zones, for the region import and for Overpass alike."""
+"""Maps OSM areas and seasonally closed trails to zones, for the region import and for Overpass alike."""
 
 import re
 from collections.abc import Mapping
 
+from shapely import LineString
 from shapely.geometry.base import BaseGeometry
+from shapely.ops import substring
 
+from cairnbook.osm.extract import ANY_VALUE
 from cairnbook.schemas import DataSource
 from cairnbook.upstream.tag_filters import TagFilter, matches_any_filter
-from cairnbook.zones.building import ZoneAttributes, build_zone
+from cairnbook.zones.building import METRES_PER_DEGREE, ZoneAttributes, buffer_line, build_zone
 from cairnbook.zones.osm_access import read_access_rules
 from cairnbook.zones.schemas import RestrictionZone, ZoneType
 
@@ -28,7 +31,16 @@ PRIVATE_FILTERS: list[TagFilter] = [
     {"access": {"private", "no"}, "natural": {"wood", "grassland", "heath", "scrub", "wetland", "beach"}},
     {"access": {"private", "no"}, "leisure": {"park", "golf_course"}},
 ]
-ZONE_FILTERS = [*MILITARY_FILTERS, *PROTECTED_FILTERS, *PRIVATE_FILTERS]
+AREA_FILTERS = [*MILITARY_FILTERS, *PROTECTED_FILTERS, *PRIVATE_FILTERS]
+TRAIL_FILTERS: list[TagFilter] = [
+    {key: ANY_VALUE, "highway": {"path", "footway", "track", "steps", "bridleway"}}
+    for key in ("access:conditional", "foot:conditional")
+]
+ZONE_FILTERS = [*AREA_FILTERS, *TRAIL_FILTERS]
+
+TRAIL_BUFFER_M = 4
+# Keeps a closed trail's zone clear of a route that only passes the junction at its end.
+TRAIL_END_GAP_DEGREES = 10 / METRES_PER_DEGREE
 
 NATURE_PROTECT_CLASSES = {"1", "1a", "1b", "2", "3", "4", "5", "6", "7", "97"}
 WILDLIFE_PROTECT_CLASS = "14"
@@ -36,6 +48,8 @@ WILDLIFE_TITLE = re.compile(
     r"wild(tier)?-?(ruhe|schutz|schon)|winterruhe|tranquillit[eéà]|wildlife rest", re.IGNORECASE
 )
 
+# A zone of any other type keeps its status outside the season of its access rule.
+SEASONAL_TYPES = {ZoneType.WILDLIFE_REST, ZoneType.CLOSURE}
 DEFAULT_RULE_BY_TYPE = {
     ZoneType.NATURE_RESERVE: "Protected area. Follow the rules posted on site.",
     ZoneType.WILDLIFE_REST: "Wildlife protection area. Follow the rules posted on site.",
@@ -43,20 +57,26 @@ DEFAULT_RULE_BY_TYPE = {
 }
 
 
-def convert_osm_area(osm_id: str, tags: Mapping[str, str], geometry: BaseGeometry) -> RestrictionZone | None:
-    """Return the zone that an OSM area stands for, or None if it is none."""
+def convert_osm_object(
+    osm_id: str, tags: Mapping[str, str], geometry: BaseGeometry
+) -> RestrictionZone | None:
+    """Return the zone that an OSM area or highway stands for, or None if it is none."""
     attributes = read_zone_attributes(tags)
-    return build_zone(osm_id, attributes, geometry) if attributes else None
+    if attributes is None:
+        return None
+    if attributes.type is ZoneType.CLOSURE and isinstance(geometry, LineString):
+        end_gap = min(TRAIL_END_GAP_DEGREES, geometry.length / 4)
+        geometry = buffer_line(substring(geometry, end_gap, geometry.length - end_gap), TRAIL_BUFFER_M)
+    return build_zone(osm_id, attributes, geometry)
 
 
 def read_zone_attributes(tags: Mapping[str, str]) -> ZoneAttributes | None:
     """Return what `tags` say about a zone, or None if they describe no zone."""
     zone_type = _classify_area(tags)
     rules = read_access_rules(tags)
-    if zone_type is None or (zone_type is ZoneType.PRIVATE and not rules):
+    if zone_type is None or (zone_type in (ZoneType.PRIVATE, ZoneType.CLOSURE) and not rules):
         return None
-    # A reserve or a military area keeps its status outside the season of its access rule.
-    is_seasonal = zone_type is ZoneType.WILDLIFE_REST and all(rule.condition for rule in rules)
+    is_seasonal = zone_type in SEASONAL_TYPES and all(rule.condition for rule in rules)
     conditions = dict.fromkeys(rule.condition for rule in rules if rule.condition and is_seasonal)
     return ZoneAttributes(
         name=tags.get("name") or tags.get("protection_title"),
@@ -70,6 +90,8 @@ def read_zone_attributes(tags: Mapping[str, str]) -> ZoneAttributes | None:
 
 
 def _classify_area(tags: Mapping[str, str]) -> ZoneType | None:
+    if matches_any_filter(tags, TRAIL_FILTERS):
+        return ZoneType.CLOSURE
     if matches_any_filter(tags, MILITARY_FILTERS):
         return ZoneType.MILITARY
     if matches_any_filter(tags, PROTECTED_FILTERS):

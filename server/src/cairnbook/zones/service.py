@@ -19,7 +19,7 @@ from cairnbook.upstream.source_result import SourceResult, combine_results
 from cairnbook.upstream.uncovered import load_uncovered_cells
 from cairnbook.zones.building import get_zone_key, select_intersecting_zones
 from cairnbook.zones.models import OfficialZone, OsmZone
-from cairnbook.zones.osm_tags import ZONE_FILTERS, convert_osm_area
+from cairnbook.zones.osm_tags import ZONE_FILTERS, convert_osm_object
 from cairnbook.zones.repository import find_zones
 from cairnbook.zones.schemas import RestrictionZone, ZonesResponse
 from cairnbook.zones.swiss.client import SWISS_BOUNDS, SwissZoneClient
@@ -93,8 +93,8 @@ class ZoneService:
 
 
 async def _fetch_osm_zones(client: OsmClient, bounds: BoundingBox) -> list[RestrictionZone]:
-    return await run_in_threadpool(_convert_osm_areas, await client.fetch_areas(bounds, ZONE_FILTERS))
+    return await run_in_threadpool(_convert_osm_features, await client.fetch_geometries(bounds, ZONE_FILTERS))
 
 
-def _convert_osm_areas(areas: list[OsmFeature]) -> list[RestrictionZone]:
-    return [zone for area in areas if (zone := convert_osm_area(area.osm_id, area.tags, area.geometry))]
+def _convert_osm_features(features: list[OsmFeature]) -> list[RestrictionZone]:
+    return [zone for feature in features if (zone := convert_osm_object(*feature))]
