@@ -4,10 +4,14 @@ import type { ReactElement } from "react";
 import { ArchiveScreen } from "@/components/archive/archive-screen";
 import { CollectionDetailScreen } from "@/components/collection/collection-detail-screen";
 import { CollectionMembersScreen } from "@/components/collection/collection-members-screen";
+import { CommunitySearchScreen } from "@/components/community/community-search-screen";
 import { HikeScreen } from "@/components/hike/hike-screen";
 import { ImportPreviewScreen } from "@/components/import/import-preview-screen";
 import { ImportTrackScreen } from "@/components/import/import-track-screen";
 import { MapScreen } from "@/components/map/map-screen";
+import { RouteDetailScreen } from "@/components/plan/detail/route-detail-screen";
+import { RouteEditorScreen } from "@/components/plan/editor/route-editor-screen";
+import { PlanScreen } from "@/components/plan/plan-screen";
 import { AboutScreen } from "@/components/settings/about-screen";
 import { SettingsScreen } from "@/components/settings/settings-screen";
 import { ScreenErrorBoundary } from "@/components/status/screen-error-boundary";
@@ -39,6 +43,11 @@ export function TabStack({ homeScreen }: Props): ReactElement {
 
       <Stack.Screen name="SummitsHome" component={SummitsScreen} />
       <Stack.Screen name="SummitDetail" component={SummitDetailScreen} />
+      <Stack.Screen name="PlanHome" component={PlanScreen} />
+      {/* The swipe that goes back on iOS would compete with panning the map and dragging waypoints. */}
+      <Stack.Screen name="RouteEditor" component={RouteEditorScreen} options={{ gestureEnabled: false }} />
+      <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
+      <Stack.Screen name="CommunitySearch" component={CommunitySearchScreen} />
 
       <Stack.Screen name="SettingsHome" component={SettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />

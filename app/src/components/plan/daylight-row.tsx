@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListRow, type ListRowProps } from "@/components/layout/list-row";
+import { useFormatter } from "@/hooks/settings/useFormatter";
+import type { RouteLine } from "@/types/plan";
+import type { IsoDate } from "@/types/records";
+import { findTimeZone } from "@/utils/date/local-date";
+import { calculateDaylight, type Daylight } from "@/utils/plan/daylight";
+import { estimateDuration } from "@/utils/plan/duration";
+
+interface Props {
+  route: RouteLine;
+  date: IsoDate;
+}
+
+const APPEARANCES: Record<Daylight["state"], Pick<ListRowProps, "icon" | "tone">> = {
+  sufficient: { icon: "weather-sunset-down", tone: "info" },
+  tooLate: { icon: "weather-sunset-down", tone: "warning" },
+  tooLong: { icon: "weather-night", tone: "warning" },
+  polarDay: { icon: "weather-sunny", tone: "info" },
+  polarNight: { icon: "weather-night", tone: "warning" },
+};
+
+/** The latest start that ends before sunset. Each time is local to the place where it applies. */
+export function DaylightRow({ route, date }: Props): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const [now] = useState(Date.now);
+  const start = route.geometry[0];
+  const end = route.geometry[route.geometry.length - 1];
+  const daylight = calculateDaylight(end, date, estimateDuration(route), now);
+  const times = "sunset" in daylight && {
+    latestStart: formatter.formatTime(daylight.latestStart, findTimeZone(start)),
+    sunrise: formatter.formatTime(daylight.sunrise, findTimeZone(end)),
+    sunset: formatter.formatTime(daylight.sunset, findTimeZone(end)),
+  };
+  return (
+    <ListRow
+      {...APPEARANCES[daylight.state]}
+      title={t(`plan.daylight.${daylight.state}.title`, { ...times })}
+      description={t(`plan.daylight.${daylight.state}.description`, { ...times })}
+    />
+  );
+}

@@ -1,0 +1,117 @@
+import { useMemo, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { GradeButton } from "@/components/display/grade-button";
+import { Text } from "@/components/display/text";
+import { DateRow } from "@/components/form/date-row";
+import { Panel } from "@/components/layout/panel";
+import { RowGroup } from "@/components/layout/row-group";
+import { ScrollContent } from "@/components/layout/scroll-content";
+import { ExpandedMap } from "@/components/map/expanded-map";
+import { MapHeader } from "@/components/map/map-header";
+import { ChallengePanel } from "@/components/plan/challenge-panel";
+import { DaylightRow } from "@/components/plan/daylight-row";
+import { GradePanel } from "@/components/plan/grade-panel";
+import { RoutePoiPanel } from "@/components/plan/route-poi-panel";
+import { RouteProfile } from "@/components/plan/route-profile";
+import { RouteStats } from "@/components/plan/route-stats";
+import { SnapNotice } from "@/components/plan/snap-notice";
+import { Notice } from "@/components/status/notice";
+import { SafetyNotice } from "@/components/status/safety-notice";
+import { ZoneWarnings } from "@/components/zones/zone-warnings";
+import { SPACING } from "@/constants/dimensions";
+import { MAP_ZOOM } from "@/constants/map";
+import { useRestrictionHitsRefresh } from "@/hooks/plan/useRestrictionHitsRefresh";
+import { useRouteAnalysis } from "@/hooks/plan/useRouteAnalysis";
+import { useRouteOverlays } from "@/hooks/plan/useRouteOverlays";
+import { useFormatter } from "@/hooks/settings/useFormatter";
+import type { LatLon } from "@/types/geo";
+import type { IsoDate, PlannedRoute } from "@/types/records";
+import { fitPoints } from "@/utils/geo/camera";
+import { createWaypointMarkers } from "@/utils/map-style/waypoint-overlay";
+import { getEffectiveDate } from "@/utils/plan/draft";
+import { rateRoute } from "@/utils/plan/grades";
+import { calculateSnaps } from "@/utils/plan/waypoints";
+
+interface Props {
+  route: PlannedRoute;
+  onDateChange(date: IsoDate): void;
+}
+
+export function RouteDetailContent({ route, onDateChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { geometry, waypoints, plannedDate } = route;
+  const date = getEffectiveDate(plannedDate);
+  const analysis = useRouteAnalysis(route, date);
+  useRestrictionHitsRefresh(route, analysis.zoneCheck);
+
+  const [scrubbedPosition, setScrubbedPosition] = useState<LatLon | null>(null);
+  const [focusedPosition, setFocusedPosition] = useState<LatLon | null>(null);
+  const camera = useMemo(() => fitPoints([...geometry, ...waypoints]), [geometry, waypoints]);
+  const markers = useMemo(
+    () => createWaypointMarkers(waypoints, calculateSnaps(waypoints, geometry)),
+    [waypoints, geometry],
+  );
+  const overlays = useRouteOverlays(route, analysis.challenges, markers, scrubbedPosition);
+  const subtitleParts = [
+    formatter.formatDate(plannedDate, "weekday"),
+    t(route.isRoundTrip ? "plan.roundTrip" : "plan.oneWay"),
+    ...(route.source === "imported" ? [t("plan.imported")] : []),
+  ];
+
+  return (
+    <ScrollContent>
+      {/* A map keeps its initial camera, so an edit that changes the bounds needs a new one. */}
+      <MapHeader key={JSON.stringify(camera)} initialCamera={camera} zoneDate={date} {...overlays} />
+      <Panel>
+        <View style={styles.heading}>
+          <View style={styles.titles}>
+            <Text role="heading" variant="title">
+              {route.name}
+            </Text>
+            <Text variant="secondary">{subtitleParts.join(" · ")}</Text>
+          </View>
+          <GradeButton {...rateRoute(route.pathGrades)} />
+        </View>
+        <RouteStats route={route} />
+        {date !== plannedDate && (
+          <Notice
+            tone="info"
+            icon="calendar-clock"
+            title={t("plan.detail.datePassedTitle")}
+            message={t("plan.detail.datePassedMessage")}
+            action={{ label: t("plan.detail.planForToday"), onPress: () => onDateChange(date) }}
+          />
+        )}
+        <ZoneWarnings check={analysis.zoneCheck} subject="route" />
+        <SnapNotice markers={markers} />
+        <RouteProfile route={route} analysis={analysis} onScrub={setScrubbedPosition} />
+      </Panel>
+      <SafetyNotice />
+      <Panel>
+        <RowGroup>
+          <DateRow title={t("plan.options.date")} value={plannedDate} onChange={onDateChange} />
+          <DaylightRow route={route} date={date} />
+        </RowGroup>
+      </Panel>
+      <GradePanel pathGrades={route.pathGrades} />
+      <ChallengePanel challenges={analysis.challenges} onShowOnMap={setFocusedPosition} />
+      <RoutePoiPanel analysis={analysis} onShowOnMap={setFocusedPosition} />
+      {focusedPosition && (
+        <ExpandedMap
+          initialCamera={{ center: focusedPosition, zoom: MAP_ZOOM.closeUp }}
+          zoneDate={date}
+          {...overlays}
+          onClose={() => setFocusedPosition(null)}
+        />
+      )}
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.sm },
+  titles: { flex: 1 },
+});
