@@ -1,19 +1,27 @@
-import { launchApp, openTab, pressButton } from "../support/app";
+import { getText, launchApp, openTab, pressButton } from "../support/app";
 import { test } from "../support/fixtures";
-import { waitForMap } from "../support/map";
 import { captureScreen } from "../support/screenshots";
 
 test("first launch, Settings and About", async ({ page }) => {
   await launchApp(page, { hasAcceptedSafetyNotice: false });
   await captureScreen(page, "welcome");
   await pressButton(page, "I understand");
-  await waitForMap(page);
-  await captureScreen(page, "map");
-  await pressButton(page, "Map layers");
-  await captureScreen(page, "map-layers");
-  await pressButton(page, "Close");
   await openTab(page, "Settings");
   await captureScreen(page, "settings");
+  await getText(page, "About Cairnbook").scrollIntoViewIfNeeded();
+  await captureScreen(page, "settings-end");
   await pressButton(page, /About Cairnbook/);
   await captureScreen(page, "settings-about");
+  await getText(page, "Hike reports").scrollIntoViewIfNeeded();
+  await captureScreen(page, "settings-about-credits");
+});
+
+test("a database that cannot be opened", async ({ page }) => {
+  await page.addInitScript(() => {
+    indexedDB.open = () => {
+      throw new Error("Storage is unavailable.");
+    };
+  });
+  await launchApp(page);
+  await captureScreen(page, "startup-error");
 });
