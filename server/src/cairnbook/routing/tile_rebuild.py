@@ -72,10 +72,9 @@ def _load_ways(connection: Connection, bounds: BoundingBox) -> list[Way]:
         .where(row.geometry.intersects(func.ST_MakeEnvelope(*bounds, 4326)))
         .order_by(func.coalesce(row.grade, ASSUMED_GRADE).desc(), row.way_id, row.first_node_index)
     )
-    return [
-        Way(shapely.from_wkb(wkb), node_ids, grade, cost_factor, is_off_ground)
-        for wkb, node_ids, grade, cost_factor, is_off_ground in connection.execute(query)
-    ]
+    rows = connection.execute(query).all()
+    geometries = shapely.from_wkb([values[0] for values in rows])
+    return [Way(geometry, *values[1:]) for geometry, values in zip(geometries, rows, strict=True)]
 
 
 def _load_spot_heights(connection: Connection, bounds: BoundingBox) -> list[SpotHeight]:
