@@ -14,6 +14,7 @@ import type { ZoneType } from "@/types/api";
 import type { MapLayerToggles } from "@/types/settings";
 
 import { Legend, type LegendEntry } from "./legend";
+import { TrailLegend } from "./trail-legend";
 
 interface Props {
   onClose(): void;
@@ -52,6 +53,7 @@ export function LayerSheet({ onClose }: Props): ReactElement {
             )}
           </View>
         ))}
+        <TrailLegend />
       </RowGroup>
     </Sheet>
   );
