@@ -92,6 +92,8 @@ const SETTLEMENT_LAYOUT: SymbolLayerSpecification["layout"] = {
     "step",
     ["zoom"],
     ["literal", ["center"]],
+    11,
+    ["literal", ["center", "top", "bottom"]],
     13,
     ["literal", ["center", "top", "bottom", "left", "right"]],
   ],

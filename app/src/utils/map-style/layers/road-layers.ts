@@ -13,6 +13,7 @@ import {
 
 const IS_STREET = hasKind("motorway", "primary", "secondary", "tertiary", "minor", "service");
 const TUNNEL_OPACITY: Expression = ["case", IS_ABOVE_GROUND, 1, 0.3];
+const ROUND_ENDS = { "line-cap": "round", "line-join": "round" } as const;
 
 export const ROAD_LAYERS: LayerSpecification[] = [
   createRoadLayer("footway", hasKind("footway"), {
@@ -33,19 +34,21 @@ export const ROAD_LAYERS: LayerSpecification[] = [
     "line-dasharray": [5, 4],
     "line-opacity": interpolateByZoom({ 9: 0.3, 13: 0.8 }),
   }),
-  createRoadLayer("street-casing", ["all", IS_STREET, IS_ABOVE_GROUND], {
-    "line-color": MAP_COLORS.roadCasing,
-    "line-width": createStreetWidth(1.2),
-    "line-opacity": interpolateByZoom({ 7: 0.25, 12: 0.55, 14: 0.9 }),
-  }),
+  {
+    ...createRoadLayer("street-casing", ["all", IS_STREET, IS_ABOVE_GROUND], {
+      "line-color": MAP_COLORS.roadCasing,
+      "line-width": createStreetWidth(1.2),
+      "line-opacity": interpolateByZoom({ 7: 0.25, 12: 0.55, 14: 0.9 }),
+    }),
+    layout: ROUND_ENDS,
+  },
   {
     ...createRoadLayer("street", ["all", IS_STREET, IS_ABOVE_GROUND], {
       "line-color": matchKind(ROAD_COLORS, ROAD_COLORS.other),
       "line-width": createStreetWidth(0),
     }),
     layout: {
-      "line-cap": "round",
-      "line-join": "round",
+      ...ROUND_ENDS,
       "line-sort-key": matchKind({ motorway: 3, primary: 2, secondary: 1 }, 0),
     },
   },

@@ -49,7 +49,7 @@ export function createReliefLayer(isVisible: boolean): LayerSpecification {
     layout: { visibility: isVisible ? "visible" : "none" },
     paint: {
       "hillshade-illumination-direction": 315,
-      "hillshade-exaggeration": interpolateByZoom({ 13: 0.5, 17: 0.3 }),
+      "hillshade-exaggeration": interpolateByZoom({ 13: 0.5, 16: 0.35, 18: 0.12 }),
       "hillshade-shadow-color": MAP_COLORS.reliefShadow,
       "hillshade-highlight-color": MAP_COLORS.reliefHighlight,
       "hillshade-accent-color": MAP_COLORS.reliefAccent,
