@@ -43,6 +43,7 @@ export function TabStack({ homeScreen }: Props): ReactElement {
 
       <Stack.Screen name="SummitsHome" component={SummitsScreen} />
       <Stack.Screen name="SummitDetail" component={SummitDetailScreen} />
+
       <Stack.Screen name="PlanHome" component={PlanScreen} />
       {/* The swipe that goes back on iOS would compete with panning the map and dragging waypoints. */}
       <Stack.Screen name="RouteEditor" component={RouteEditorScreen} options={{ gestureEnabled: false }} />

@@ -2,10 +2,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
+import { useLeaveConfirmation } from "@/hooks/app/useLeaveConfirmation";
 import { useFormatter } from "@/hooks/settings/useFormatter";
 import type { PlannedRoute } from "@/types/records";
 
-import { useDiscardGuard } from "./useDiscardGuard";
 import type { RouteEditorState } from "./useRouteEditor";
 import { useSaveRoute } from "./useRouteMutations";
 
@@ -27,7 +27,11 @@ export function useEditorSave(editor: RouteEditorState, savedRoute: PlannedRoute
   const formatter = useFormatter();
   const navigation = useAppNavigation();
   const mutation = useSaveRoute();
-  const markSaved = useDiscardGuard(editor.hasEdits);
+  const markSaved = useLeaveConfirmation(editor.hasEdits, {
+    title: t("plan.editor.discardTitle"),
+    message: t("plan.editor.discardMessage"),
+    cancelLabel: t("plan.editor.keepEditing"),
+  });
   const [isNaming, setIsNaming] = useState(false);
   const { draft, routing, analysis } = editor;
   const replacedRoute = savedRoute?.source === "planned" ? savedRoute : null;

@@ -31,12 +31,11 @@ export function useMapEdits(
   const hitRadiusM = viewport ? HIT_RADIUS * calculateMetersPerDp(viewport.center.lat, viewport.zoom) : 0;
 
   async function findPlace(position: LatLon, point: ScreenPoint): Promise<Place> {
-    const features = (await mapRef.current?.queryFeatures(point, HIT_RADIUS, POI_LAYER_IDS)) ?? [];
-    const drawnOsmIds = features.map((feature) => feature.properties?.osmId);
-    // The query also finds a POI by its label, which may lie over a trail.
-    const poi = pois.find(
-      (item) => drawnOsmIds.includes(item.osmId) && calculateDistance(item, position) <= hitRadiusM,
-    );
+    const nearbyPois = pois.filter((poi) => calculateDistance(poi, position) <= hitRadiusM);
+    if (nearbyPois.length === 0 || !mapRef.current) return position;
+    // A POI that the map does not draw at this zoom must not attract the waypoint.
+    const features = await mapRef.current.queryFeatures(point, HIT_RADIUS, POI_LAYER_IDS);
+    const poi = nearbyPois.find(({ osmId }) => features.some((feature) => feature.properties?.osmId === osmId));
     return poi ? { lat: poi.lat, lon: poi.lon, name: poi.name ?? undefined } : position;
   }
 

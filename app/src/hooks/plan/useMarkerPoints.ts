@@ -9,26 +9,20 @@ interface ProjectedMarker {
   point: ScreenPoint;
 }
 
-interface Projection {
-  markers: WaypointMarker[];
-  viewport: MapViewport;
-  points: ScreenPoint[];
-}
-
-/** Where `markers` are on screen. Empty while `viewport` is null, and until the map has answered. */
+/** Where `markers` are on screen. A marker is missing while `viewport` is null, and until the map has answered. */
 export function useMarkerPoints(
   mapRef: RefObject<MapViewHandle | null>,
   markers: WaypointMarker[],
   viewport: MapViewport | null,
 ): ProjectedMarker[] {
-  const [projection, setProjection] = useState<Projection | null>(null);
+  const [projection, setProjection] = useState<{ viewport: MapViewport; items: ProjectedMarker[] } | null>(null);
 
   useEffect(() => {
     const map = mapRef.current;
     if (!map || !viewport) return;
     let isCurrent = true;
-    Promise.all(markers.map(({ position }) => map.project(position))).then(
-      (points) => isCurrent && setProjection({ markers, viewport, points }),
+    Promise.all(markers.map(async (marker) => ({ marker, point: await map.project(marker.position) }))).then(
+      (items) => isCurrent && setProjection({ viewport, items }),
       // The native map rejects calls while it unmounts.
       () => isCurrent && setProjection(null),
     );
@@ -37,6 +31,7 @@ export function useMarkerPoints(
     };
   }, [mapRef, markers, viewport]);
 
-  if (projection?.markers !== markers || projection.viewport !== viewport) return [];
-  return markers.map((marker, index) => ({ marker, point: projection.points[index] }));
+  if (projection?.viewport !== viewport) return [];
+  // A marker outlives a change of its snap, so that a late answer of the router does not end a drag.
+  return projection.items.filter(({ marker }, index) => marker.waypoint === markers.at(index)?.waypoint);
 }

@@ -1,11 +1,10 @@
 import { useMemo } from "react";
 
-import { OVERLAY_COLORS } from "@/constants/colors";
 import type { LatLon } from "@/types/geo";
 import type { MapOverlay } from "@/types/map";
 import type { Challenge, RouteLine } from "@/types/plan";
 import { createChallengeOverlay } from "@/utils/map-style/challenge-overlay";
-import { createDotOverlay } from "@/utils/map-style/dot-overlay";
+import { createScrubOverlay } from "@/utils/map-style/dot-overlay";
 import { createRouteOverlay } from "@/utils/map-style/line-overlays";
 import { createWaypointOverlay, type WaypointMarker } from "@/utils/map-style/waypoint-overlay";
 
@@ -19,9 +18,6 @@ export function useRouteOverlays(
   const routeOverlay = useMemo(() => createRouteOverlay(route), [route]);
   const challengeOverlay = useMemo(() => createChallengeOverlay(challenges), [challenges]);
   const waypointOverlay = useMemo(() => createWaypointOverlay(markers), [markers]);
-  const scrubOverlay = useMemo(
-    () => createDotOverlay("scrub", scrubbedPosition ? [{ ...scrubbedPosition, color: OVERLAY_COLORS.text }] : []),
-    [scrubbedPosition],
-  );
+  const scrubOverlay = useMemo(() => createScrubOverlay(scrubbedPosition), [scrubbedPosition]);
   return { lineOverlays: [routeOverlay], markerOverlays: [challengeOverlay, waypointOverlay, scrubOverlay] };
 }

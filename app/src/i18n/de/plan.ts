@@ -33,7 +33,7 @@ export const plan: typeof en = {
   },
   options: {
     date: "Geplant am",
-    roundTripDescription: "Zurück zum Start, wenn möglich auf anderem Weg",
+    roundTripDescription: "Möglichst auf anderem Weg zurück",
     maxGrade: "Höchste Schwierigkeit",
   },
   waypoints: {
@@ -89,7 +89,7 @@ export const plan: typeof en = {
   daylight: {
     sufficient: {
       title: "Spätestens um {{latestStart}} starten",
-      description: "Um ohne Pausen vor Sonnenuntergang um {{sunset}} anzukommen",
+      description: "Sonnenuntergang um {{sunset}} · ohne Pausen",
     },
     tooLate: {
       title: "Heute reicht das Tageslicht nicht mehr",

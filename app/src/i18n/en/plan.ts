@@ -30,7 +30,7 @@ export const plan = {
   },
   options: {
     date: "Planned date",
-    roundTripDescription: "Back to the start, another way where there is one",
+    roundTripDescription: "Another way back, if possible",
     maxGrade: "Maximum grade",
   },
   waypoints: {
@@ -86,7 +86,7 @@ export const plan = {
   daylight: {
     sufficient: {
       title: "Start by {{latestStart}}",
-      description: "To finish before sunset at {{sunset}}, without breaks",
+      description: "Sunset at {{sunset}} · breaks not included",
     },
     tooLate: {
       title: "Too late to finish in daylight today",

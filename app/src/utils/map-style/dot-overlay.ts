@@ -20,3 +20,7 @@ export function createDotOverlay(id: string, dots: (LatLon & { color: string })[
     },
   ]);
 }
+
+export function createScrubOverlay(position: LatLon | null): MapOverlay {
+  return createDotOverlay("scrub", position ? [{ ...position, color: OVERLAY_COLORS.text }] : []);
+}

@@ -16,7 +16,7 @@ export interface WaypointMarker {
   hasError: boolean;
 }
 
-const MARKER_RADIUS: Record<Waypoint["kind"], number> = { start: 11, destination: 11, via: 8.5 };
+const MARKER_RADIUS: Record<Waypoint["kind"], number> = { start: 10, destination: 10, via: 8 };
 
 const LAYERS: OverlayLayer[] = [
   {

@@ -2,8 +2,8 @@ import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { DetailTitle } from "@/components/display/detail-title";
 import { GradeButton } from "@/components/display/grade-button";
-import { Text } from "@/components/display/text";
 import { DateRow } from "@/components/form/date-row";
 import { Panel } from "@/components/layout/panel";
 import { RowGroup } from "@/components/layout/row-group";
@@ -68,10 +68,7 @@ export function RouteDetailContent({ route, onDateChange }: Props): ReactElement
       <Panel>
         <View style={styles.heading}>
           <View style={styles.titles}>
-            <Text role="heading" variant="title">
-              {route.name}
-            </Text>
-            <Text variant="secondary">{subtitleParts.join(" · ")}</Text>
+            <DetailTitle title={route.name} subtitle={subtitleParts.join(" · ")} />
           </View>
           <GradeButton {...rateRoute(route.pathGrades)} />
         </View>

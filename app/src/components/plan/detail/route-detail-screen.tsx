@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Screen } from "@/components/layout/screen";
 import { DetailSkeleton } from "@/components/status/detail-skeleton";
-import { EmptyState } from "@/components/status/empty-state";
+import { MissingRecord } from "@/components/status/missing-record";
 import { QueryContent } from "@/components/status/query-content";
 import { useRoute } from "@/hooks/plan/useRoute";
 import type { ScreenProps } from "@/types/navigation";
@@ -17,7 +17,7 @@ export function RouteDetailScreen({ navigation, route: { params } }: ScreenProps
   return (
     <Screen title={t("plan.detail.title")} onBack={navigation.goBack}>
       <QueryContent query={routeQuery} skeleton={<DetailSkeleton />}>
-        {() => <EmptyState illustration="signpost" title={t("plan.detail.missingTitle")} />}
+        {() => <MissingRecord title={t("plan.detail.missingTitle")} />}
       </QueryContent>
     </Screen>
   );

@@ -50,7 +50,7 @@ export function EditorHeader({ editor: { draft, routing }, save, isExpanded, onE
             <Icon name={isExpanded ? "chevron-down" : "chevron-up"} size="md" color="primary" />
           </View>
         </Touchable>
-        {route && <GradeButton grade={rateRoute(route.pathGrades).grade} />}
+        {route && <GradeButton {...rateRoute(route.pathGrades)} />}
         <Button
           label={t("common.actions.save")}
           isDisabled={!route}

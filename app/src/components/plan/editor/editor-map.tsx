@@ -82,17 +82,17 @@ export function EditorMap({
           onPress: () => editWaypoints(() => reverseDraft(draft, routing.route)),
         },
       ]}
-      bottomButtons={[{ icon: "crosshairs-gps", label: t("map.recenter"), onPress: () => void showUserPosition() }]}
+      bottomButtons={[{ icon: "crosshairs", label: t("map.recenter"), onPress: () => void showUserPosition() }]}
     >
-      {markerPoints.map(({ marker, point }, index) => (
+      {markerPoints.map(({ marker, point }) => (
         <WaypointHandle
-          key={index}
+          key={marker.waypoint.order}
           point={point}
           label={getWaypointLabel(marker.waypoint, t)}
           color={getMarkerColor(marker)}
-          onPress={() => setSelectedIndex(index)}
-          onLongPress={() => editWaypoints((waypoints) => removeWaypoint(waypoints, index))}
-          onDrop={(dropPoint) => void moveToPoint(index, dropPoint)}
+          onPress={() => setSelectedIndex(marker.waypoint.order)}
+          onLongPress={() => editWaypoints((waypoints) => removeWaypoint(waypoints, marker.waypoint.order))}
+          onDrop={(dropPoint) => void moveToPoint(marker.waypoint.order, dropPoint)}
         />
       ))}
       {selectedIndex !== null && (

@@ -1,10 +1,12 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, type PanGesture } from "react-native-gesture-handler";
+import { Divider } from "react-native-paper";
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { ANIMATION_DURATION_MS, FLOATING_SHADOW, RADIUS, SPACING } from "@/constants/dimensions";
+import { ANIMATION_DURATION_MS, FLOATING_SHADOW, RADIUS, SIZE, SPACING } from "@/constants/dimensions";
 import { useAppTheme } from "@/hooks/app/useAppTheme";
 import { useLayoutSize } from "@/hooks/app/useLayoutSize";
 
@@ -22,7 +24,8 @@ interface Props {
 }
 
 const MAX_COLLAPSED_SHARE = 0.46;
-const EXPANDED_SHARE = 0.8;
+/** The expanded sheet leaves the map's first row of buttons free. */
+const EXPANDED_TOP_MARGIN = SPACING.md + SIZE.touchTarget + SPACING.sm;
 /** A released sheet goes to the end that is nearer to where its velocity would take it in this time. */
 const FLING_DURATION_S = 0.3;
 const TIMING = { duration: ANIMATION_DURATION_MS };
@@ -42,11 +45,12 @@ export function EditorSheet({
   onCollapsedHeightChange,
 }: Props): ReactElement {
   const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
   const scrollRef = useRef<ScrollView>(null);
   const { height: headerHeight, onLayout: onHeaderLayout } = useLayoutSize();
   const { height: summaryHeight, onLayout: onSummaryLayout } = useLayoutSize();
   const collapsedHeight = Math.min(headerHeight + summaryHeight, calculateMaxCollapsedHeight(availableHeight));
-  const expandedHeight = availableHeight * EXPANDED_SHARE;
+  const expandedHeight = availableHeight - insets.top - EXPANDED_TOP_MARGIN;
   const restingHeight = isExpanded ? expandedHeight : collapsedHeight;
   const height = useSharedValue(0);
   const heightStyle = useAnimatedStyle(() => ({ height: height.get() }));
@@ -75,6 +79,7 @@ export function EditorSheet({
           {header}
         </View>
       </GestureDetector>
+      {isExpanded && <Divider />}
       <ScrollView ref={scrollRef} scrollEnabled={isExpanded} contentContainerStyle={styles.grow}>
         <GestureDetector gesture={createDragGesture().enabled(!isExpanded)}>
           <View collapsable={false} onLayout={onSummaryLayout}>
