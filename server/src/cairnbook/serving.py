@@ -49,6 +49,8 @@ def run_server(app: FastAPI | str, host: str, port: int, workers: int = 1) -> No
         host=host,
         port=port,
         workers=workers,
+        # On a busy machine a worker takes longer to start than the default of 5 s, and would be killed.
+        timeout_worker_healthcheck=60,
         log_config=LOG_CONFIG,
         # uvicorn's access log and its WebSocket handshake log hold the path and the query.
         access_log=False,
