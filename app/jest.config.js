@@ -1,3 +1,5 @@
+const expoPreset = require("jest-expo/jest-preset");
+
 const ESM_PACKAGES = [
   "(jest-)?react-native",
   "@react-native",
@@ -24,6 +26,8 @@ module.exports = {
   preset: "jest-expo",
   testMatch: ["**/__tests__/**/*.test.ts?(x)"],
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  // The d3 packages ship .mjs files, which the preset does not transform.
+  transform: { "\\.mjs$": expoPreset.transform["\\.[jt]sx?$"] },
   transformIgnorePatterns: [
     `/node_modules/(?!(${ESM_PACKAGES.join("|")}))`,
     "/node_modules/@react-native/babel-preset/",

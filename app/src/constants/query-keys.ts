@@ -16,6 +16,8 @@ export const queryKeys = {
   zones: (cells: GridCell[]) => [...mapData, "zones", cells],
   pois: (cells: GridCell[]) => [...mapData, "pois", cells],
 
+  photoCount: (hikeId: string) => [...records, "photoCount", hikeId],
+
   routing: (request: RouteRequest) => ["routing", request],
   reports: (searchText: string) => ["reports", searchText],
   candidateTrack: (candidateId: string) => ["candidateTrack", candidateId],

@@ -6,10 +6,10 @@ import { Badge } from "@/components/display/badge";
 import { Text } from "@/components/display/text";
 import { IconButton } from "@/components/form/icon-button";
 import { SPACING } from "@/constants/dimensions";
-import { useAddPhotos } from "@/hooks/photo/useAddPhotos";
 import { useBoundRoute } from "@/hooks/recording/useBoundRoute";
 import type { Recording } from "@/utils/recording/recording";
 
+import { PhotoButton } from "./photo-button";
 import { WeatherSheet } from "./weather-sheet";
 
 interface Props {
@@ -22,7 +22,6 @@ interface Props {
 export function RecordingHeader({ recording, isProfileOpen, onToggleProfile }: Props): ReactElement {
   const { t } = useTranslation();
   const routeName = useBoundRoute()?.route.name;
-  const { takePhoto, isAdding } = useAddPhotos(recording.hikeId);
   const [isWeatherOpen, setIsWeatherOpen] = useState(false);
   const isPaused = recording.status === "paused";
   return (
@@ -45,12 +44,7 @@ export function RecordingHeader({ recording, isProfileOpen, onToggleProfile }: P
           onPress={() => setIsWeatherOpen(true)}
         />
       )}
-      <IconButton
-        icon="camera-outline"
-        label={t("recording.actions.takePhoto")}
-        isDisabled={isAdding}
-        onPress={takePhoto}
-      />
+      <PhotoButton hikeId={recording.hikeId} />
       <IconButton
         icon={isProfileOpen ? "chevron-down" : "chart-areaspline-variant"}
         label={t(isProfileOpen ? "recording.actions.hideProfile" : "recording.actions.showProfile")}

@@ -1,13 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { Sheet } from "@/components/dialog/sheet";
 import { Text } from "@/components/display/text";
 import { Button } from "@/components/form/button";
 import { RowGroup } from "@/components/layout/row-group";
+import { RouteCard } from "@/components/plan/route-card";
+import { SPACING } from "@/constants/dimensions";
 import type { RouteSummary } from "@/types/records";
-
-import { StartRouteRow } from "./start-route-row";
 
 interface Props {
   routes: RouteSummary[];
@@ -35,9 +36,16 @@ export function StartSheet({ routes, onStart, onClose }: Props): ReactElement {
       <Text color="onSurfaceVariant">{t("recording.start.routeHint")}</Text>
       <RowGroup>
         {routes.map((route) => (
-          <StartRouteRow key={route.id} route={route} onPress={() => onStart(route.id)} />
+          <View key={route.id} style={styles.card}>
+            <RouteCard route={route} onPress={() => onStart(route.id)} />
+          </View>
         ))}
       </RowGroup>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Offsets the card's padding, so that its thumbnail lines up with the sheet's text.
+  card: { marginHorizontal: -SPACING.md },
+});

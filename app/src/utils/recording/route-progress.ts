@@ -15,6 +15,8 @@ const MATCH_RADIUS_M = 60;
 const OFFSET_WEIGHT = 0.2;
 /** A jump along the route has a limited cost, so that a shortcut or a late start recovers. */
 const JUMP_COST = { base: 100, perMeter: 0.05, max: 600 };
+/** A route imported from a recording can pass the site of a rest hundreds of times. */
+const MAX_MATCH_COUNT = 16;
 
 interface RouteMatch {
   position: LatLon;
@@ -59,7 +61,8 @@ export function advanceProgress(
       const offsetCost = OFFSET_WEIGHT * calculateDistance(position, candidate.position);
       return { ...candidate, cost: Math.min(...pathCosts) + offsetCost };
     })
-    .sort((first, second) => first.cost - second.cost);
+    .sort((first, second) => first.cost - second.cost)
+    .slice(0, MAX_MATCH_COUNT);
   return { lastPosition: position, matches };
 }
 
@@ -89,9 +92,11 @@ function createStartMatch({ route }: IndexedRoute): RouteMatch {
 /** Keeps the closest projection of each pass. */
 function selectLocalMinima(projections: LineProjection[]): LineProjection[] {
   const distancesByIndex = new Map(projections.map(({ startIndex, distanceM }) => [startIndex, distanceM]));
-  return projections.filter(({ startIndex, distanceM }) =>
-    [startIndex - 1, startIndex + 1].every((index) => distanceM <= (distancesByIndex.get(index) ?? Infinity)),
-  );
+  return projections.filter(({ startIndex, fraction, distanceM }) => {
+    if (fraction > 0 && fraction < 1) return true;
+    const neighborIndex = fraction === 0 ? startIndex - 1 : startIndex + 1;
+    return distanceM <= (distancesByIndex.get(neighborIndex) ?? Infinity);
+  });
 }
 
 function toCandidate({ totals }: IndexedRoute, projection: LineProjection): Omit<RouteMatch, "cost"> {
