@@ -87,7 +87,7 @@ def check_database(engine: Engine) -> None:
         _require_postgis_package(connection)
         revision = MigrationContext.configure(connection).get_current_revision()
     if revision != ScriptDirectory(str(MIGRATIONS_DIRECTORY)).get_current_head():
-        raise OperatorError(f"The database schema is at revision {revision}: run `cairnbook migrate`.")
+        raise OperatorError("The database schema is not up to date: run `cairnbook migrate`.")
 
 
 @contextmanager

@@ -73,7 +73,10 @@ def _open_source(path: Path) -> DatasetReader:
         with warnings.catch_warnings(action="ignore", category=NotGeoreferencedWarning):
             source = rasterio.open(path)
     except RasterioError as error:
-        raise OperatorError(f"{path} is not a readable DEM: expected a GeoTIFF, .hgt or .hgt.zip.") from error
+        raise OperatorError(
+            f"{path} is not a readable DEM: expected a GeoTIFF, "
+            "or an SRTM tile under its original name, such as N47E009.hgt or N47E009.hgt.zip."
+        ) from error
     if source.crs is None or source.count != 1:
         source.close()
         raise OperatorError(f"{path} is not a DEM: expected one band and a coordinate reference system.")

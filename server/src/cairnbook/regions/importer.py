@@ -3,7 +3,7 @@
 import re
 import uuid
 from collections.abc import Iterator, Sequence
-from contextlib import contextmanager
+from contextlib import ExitStack, contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -46,20 +46,13 @@ def import_region(
 ) -> None:
     """Create or replace the region `name`. A failure leaves the database and the DEM files unchanged."""
     progress = progress or Progress(disable=True)
-    if not REGION_NAME_PATTERN.fullmatch(name):
-        raise OperatorError(
-            "NAME must start with a letter or digit, and be one line of at most 100 characters."
-        )
-    for path in (sources.osm_path, *sources.dem_paths):
-        if not path.is_file():
-            raise OperatorError(f"{path} does not exist or is not a file.")
+    _check_arguments(name, sources)
     import_id = uuid.uuid4()
-    with (
-        _connect_exclusively(engine) as connection,
-        create_work_directory(data_directory) as work_directory,
-        open_extract(sources.osm_path, work_directory) as extract,
-    ):
-        boundary = sources.boundary or find_boundary(extract)
+    with _connect_exclusively(engine, progress) as connection, ExitStack() as stack:
+        with _show_task(progress, "OSM node index"):
+            work_directory = stack.enter_context(create_work_directory(data_directory))
+            extract = stack.enter_context(open_extract(sources.osm_path, work_directory))
+            boundary = sources.boundary or find_boundary(extract)
         check_longitude_span(boundary)
         bounds = BoundingBox(*boundary.bounds)
         replaced_import_ids = connection.scalars(select(Region.import_id).where(Region.name == name)).all()
@@ -79,7 +72,7 @@ def import_region(
 def delete_region(engine: Engine, data_directory: Path, name: str, progress: Progress | None = None) -> None:
     """Delete the region `name`, its DEM file and all rows that no other region holds."""
     progress = progress or Progress(disable=True)
-    with _connect_exclusively(engine) as connection:
+    with _connect_exclusively(engine, progress) as connection:
         region = connection.execute(delete(Region).where(Region.name == name).returning(Region)).first()
         if region is None:
             raise OperatorError(f"No region is named {name!r}: see `cairnbook list-regions`.")
@@ -107,11 +100,24 @@ def create_work_directory(data_directory: Path) -> Iterator[Path]:
         yield Path(directory)
 
 
+def _check_arguments(name: str, sources: RegionSources) -> None:
+    if not REGION_NAME_PATTERN.fullmatch(name):
+        raise OperatorError(
+            "NAME must start with a letter or digit, and be one line of at most 100 characters."
+        )
+    for path in (sources.osm_path, *sources.dem_paths):
+        if not path.is_file():
+            raise OperatorError(f"{path} does not exist or is not a file.")
+
+
 @contextmanager
-def _connect_exclusively(engine: Engine) -> Iterator[Connection]:
+def _connect_exclusively(engine: Engine, progress: Progress) -> Iterator[Connection]:
     """Yield a connection whose transaction waits for, and then excludes, all other imports."""
     with open_connection(engine) as connection:
-        connection.execute(select(func.pg_advisory_xact_lock(AdvisoryLock.REGION_IMPORT.value)))
+        lock_key = AdvisoryLock.REGION_IMPORT.value
+        if not connection.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
+            with _show_task(progress, "Waiting for another import"):
+                connection.execute(select(func.pg_advisory_xact_lock(lock_key)))
         connection.execute(select(func.set_config("work_mem", IMPORT_WORK_MEM, True)))
         yield connection
 
@@ -145,6 +151,13 @@ def _save_region(
 
 def _run_steps(context: ImportContext) -> None:
     for label, run_step in IMPORT_STEPS:
-        task_id = context.progress.add_task(label, total=None)
-        run_step(context)
-        context.progress.update(task_id, total=1, completed=1)
+        with _show_task(context.progress, label):
+            run_step(context)
+
+
+@contextmanager
+def _show_task(progress: Progress, label: str) -> Iterator[None]:
+    """Show an indeterminate progress bar that is filled when the block succeeds."""
+    task_id = progress.add_task(label, total=None)
+    yield
+    progress.update(task_id, total=1, completed=1)

@@ -13,8 +13,8 @@ from cairnbook.tiles.contours import import_contours
 from cairnbook.tiles.features import import_map_features
 from cairnbook.zones.importer import import_osm_zones
 
+# Each item is a progress label and the step's function.
 IMPORT_STEPS: list[tuple[str, Callable[[ImportContext], None]]] = [
-    # Each item is (progress label, function).
     ("Routing graph", import_routing_graph),
     ("Map features", import_map_features),
     ("Contours", import_contours),
