@@ -9,7 +9,6 @@ import { ListEntry } from "@/components/archive/list-entry";
 import { DetailTitle } from "@/components/display/detail-title";
 import { HikeStatistics } from "@/components/hike/hike-statistics";
 import { Panel } from "@/components/layout/panel";
-import { EmptyState } from "@/components/status/empty-state";
 import { SCREEN_PADDING, SPACING } from "@/constants/dimensions";
 import { DAY_MS } from "@/constants/time";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
@@ -20,6 +19,7 @@ import { formatDateSpan } from "@/utils/hike/period-text";
 import { CollectionMap } from "./collection-map";
 
 interface Props {
+  /** Must have at least one hike. */
   details: CollectionDetails;
 }
 
@@ -27,10 +27,6 @@ export function CollectionContent({ details: { collection, hikes, totals } }: Pr
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
-
-  if (hikes.length === 0) {
-    return <EmptyState illustration="camp" title={collection.name} message={t("collection.noHikes")} />;
-  }
 
   /** Numbers the days of a multi-day hike and the stages of a long trail. */
   function getHeading(index: number): string | undefined {

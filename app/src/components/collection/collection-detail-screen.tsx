@@ -1,16 +1,17 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/form/button";
 import type { IconButtonProps } from "@/components/form/icon-button";
 import { Screen } from "@/components/layout/screen";
 import { DetailSkeleton } from "@/components/status/detail-skeleton";
+import { EmptyState } from "@/components/status/empty-state";
 import { MissingRecord } from "@/components/status/missing-record";
 import { QueryContent } from "@/components/status/query-content";
 import { deleteCollection, updateCollection } from "@/db/collection-repository";
 import { useConfirmation } from "@/hooks/app/useConfirmation";
 import { useCollectionDetails } from "@/hooks/collection/useCollectionDetails";
 import { useRecordMutation } from "@/hooks/records/useRecordMutation";
+import type { CollectionDetails } from "@/services/collection/collection-details";
 import type { ScreenProps } from "@/types/navigation";
 
 import { CollectionContent } from "./collection-content";
@@ -35,29 +36,34 @@ export function CollectionDetailScreen({ navigation, route }: ScreenProps<"Colle
     });
   }
 
+  const chooseHikesAction: IconButtonProps = {
+    icon: "playlist-plus",
+    label: t("collection.chooseHikes"),
+    onPress: () => navigation.navigate("CollectionMembers", { collectionId }),
+  };
+
+  function renderDetails(details: CollectionDetails | null): ReactElement {
+    if (!details) return <MissingRecord title={t("collection.missing")} />;
+    if (details.hikes.length > 0) return <CollectionContent details={details} />;
+    return (
+      <EmptyState
+        illustration="camp"
+        title={details.collection.name}
+        message={t("collection.noHikes")}
+        actions={[chooseHikesAction]}
+      />
+    );
+  }
+
   const actions: IconButtonProps[] = [
+    ...(detailsQuery.data?.hikes.length ? [chooseHikesAction] : []),
     { icon: "pencil-outline", label: t("collection.edit"), onPress: () => setIsEditing(true) },
     { icon: "trash-can-outline", label: t("collection.delete.action"), onPress: confirmDeletion },
   ];
   return (
-    <Screen
-      title={t("collection.detailTitle")}
-      onBack={navigation.goBack}
-      actions={collection && actions}
-      footer={
-        collection && (
-          <Button
-            label={t("collection.chooseHikes")}
-            icon="playlist-plus"
-            onPress={() => navigation.navigate("CollectionMembers", { collectionId })}
-          />
-        )
-      }
-    >
+    <Screen title={t("collection.detailTitle")} onBack={navigation.goBack} actions={collection && actions}>
       <QueryContent query={detailsQuery} skeleton={<DetailSkeleton />}>
-        {(details) =>
-          details ? <CollectionContent details={details} /> : <MissingRecord title={t("collection.missing")} />
-        }
+        {renderDetails}
       </QueryContent>
       {isEditing && collection && (
         <CollectionDialog
