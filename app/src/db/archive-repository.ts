@@ -15,7 +15,11 @@ import { isNotDeleted } from "./synced-records";
 export interface HikeSelection {
   year?: number | null;
   hikeIds?: string[];
+  rowIds?: number[];
 }
+
+/** A set of thousands of SQLite's integer row ids is several times faster to test than one of UUIDs. */
+const HIKE_ROW_ID = sql<number>`${hikes}.rowid`;
 
 export const HIKE_TOTALS_COLUMNS = {
   hikeCount: count(hikes.id),
@@ -47,7 +51,7 @@ export function listHikeSummaries(
     .select({ id, name, localDate, distanceM, ascentM, movingTimeS, previewLine, coverPhotoId })
     .from(hikes)
     .where(createCondition(selection))
-    .orderBy(desc(hikes.localDate), desc(hikes.startedAt), hikes.id)
+    .orderBy(desc(hikes.localDate), desc(hikes.startedAt), desc(hikes.id))
     .limit(limit)
     .offset(offset)
     .all();
@@ -81,7 +85,7 @@ export function listHikeYears(db: Database): number[] {
 }
 
 /** The name, notes and summit names of each hike, as one text. */
-export function listHikeTexts(db: Database): { hikeId: string; text: string }[] {
+export function listHikeTexts(db: Database): { rowId: number; text: string }[] {
   const summitNamesQuery = db
     .select({ names: sql`coalesce(group_concat(${summits.name}, ' '), '')` })
     .from(ascents)
@@ -89,7 +93,7 @@ export function listHikeTexts(db: Database): { hikeId: string; text: string }[] 
     .where(and(eq(ascents.hikeId, hikes.id), IS_CONFIRMED_ASCENT));
   return db
     .select({
-      hikeId: hikes.id,
+      rowId: HIKE_ROW_ID,
       text: sql<string>`${hikes.name} || ' ' || ${hikes.notes} || ' ' || ${summitNamesQuery}`,
     })
     .from(hikes)
@@ -97,15 +101,17 @@ export function listHikeTexts(db: Database): { hikeId: string; text: string }[] 
     .all();
 }
 
-function createCondition({ year, hikeIds }: HikeSelection): SQL | undefined {
+function createCondition({ year, hikeIds, rowIds }: HikeSelection): SQL | undefined {
   return and(
     IS_ARCHIVED_HIKE,
     year ? between(hikes.localDate, `${year}-01-01`, `${year}-12-31`) : undefined,
     hikeIds ? inArray(hikes.id, selectValues(hikeIds)) : undefined,
+    // The unary plus makes SQLite scan the covering date index instead of reading each row.
+    rowIds ? inArray(sql`+${HIKE_ROW_ID}`, selectValues(rowIds)) : undefined,
   );
 }
 
 /** Binds `values` as one parameter; thousands of parameters would be slow to prepare. */
-function selectValues(values: string[]): SQL {
+function selectValues(values: string[] | number[]): SQL {
   return sql`(select value from json_each(${JSON.stringify(values)}))`;
 }

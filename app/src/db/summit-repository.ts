@@ -43,7 +43,7 @@ export function listLoggedSummits(db: Database): LoggedSummit[] {
     .innerJoin(hikes, IS_HIKE_OF_ASCENT)
     .innerJoin(summits, eq(summits.id, ascents.summitId))
     .where(IS_CONFIRMED_ASCENT)
-    .groupBy(summits.id)
+    .groupBy(ascents.summitId)
     .orderBy(desc(summits.eleM))
     .all();
 }

@@ -55,7 +55,8 @@ CREATE TABLE `hike` (
 	`preview_line` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `hike_date_index` ON `hike` (`local_date`,`started_at`);--> statement-breakpoint
+CREATE INDEX `hike_date_index` ON `hike` (`local_date`,`started_at`,`id`,`deleted`,`status`,`distance_m`,`ascent_m`,`descent_m`,`max_ele_m`,`moving_time_s`,`total_time_s`);--> statement-breakpoint
+CREATE INDEX `hike_status_index` ON `hike` (`id`,`deleted`,`status`,`local_date`);--> statement-breakpoint
 CREATE INDEX `hike_track_fingerprint_index` ON `hike` (`track_fingerprint`);--> statement-breakpoint
 CREATE TABLE `photo` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -125,8 +126,8 @@ CREATE TABLE `ascent` (
 	`confirmed` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `ascent_summit_index` ON `ascent` (`summit_id`);--> statement-breakpoint
-CREATE INDEX `ascent_hike_index` ON `ascent` (`hike_id`);--> statement-breakpoint
+CREATE INDEX `ascent_summit_index` ON `ascent` (`summit_id`,`deleted`,`confirmed`,`hike_id`);--> statement-breakpoint
+CREATE INDEX `ascent_hike_index` ON `ascent` (`hike_id`,`deleted`,`confirmed`,`summit_id`);--> statement-breakpoint
 CREATE TABLE `summit_check` (
 	`hike_id` text PRIMARY KEY NOT NULL
 );

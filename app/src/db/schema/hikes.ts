@@ -28,7 +28,21 @@ export const hikes = sqliteTable(
     previewLine: text({ mode: "json" }).$type<PreviewLine>().notNull(),
   },
   (table) => [
-    index("hike_date_index").on(table.localDate, table.startedAt),
+    // Notes and preview lines make rows large, so these two indexes hold all that totals and joins read.
+    index("hike_date_index").on(
+      table.localDate,
+      table.startedAt,
+      table.id,
+      table.deleted,
+      table.status,
+      table.distanceM,
+      table.ascentM,
+      table.descentM,
+      table.maxEleM,
+      table.movingTimeS,
+      table.totalTimeS,
+    ),
+    index("hike_status_index").on(table.id, table.deleted, table.status, table.localDate),
     index("hike_track_fingerprint_index").on(table.trackFingerprint),
   ],
 );

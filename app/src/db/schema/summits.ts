@@ -21,7 +21,10 @@ export const ascents = sqliteTable(
     reachedAt: integer().notNull(),
     confirmed: integer({ mode: "boolean" }).notNull(),
   },
-  (table) => [index("ascent_summit_index").on(table.summitId), index("ascent_hike_index").on(table.hikeId)],
+  (table) => [
+    index("ascent_summit_index").on(table.summitId, table.deleted, table.confirmed, table.hikeId),
+    index("ascent_hike_index").on(table.hikeId, table.deleted, table.confirmed, table.summitId),
+  ],
 );
 
 /** Not synced: the hikes whose summits this device has detected. Detection is pending for every other hike. */

@@ -19,7 +19,7 @@ export async function loadArchivePage(
   offset = 0,
 ): Promise<ArchivePage> {
   const terms = parseSearchTerms(searchText);
-  const selection: HikeSelection = { year, hikeIds: terms.length > 0 ? await searchHikes(context, terms) : undefined };
+  const selection: HikeSelection = { year, rowIds: terms.length > 0 ? await searchHikes(context, terms) : undefined };
   const hikes = listHikeSummaries(context.db, selection, { limit: PAGE_SIZE, offset });
   return {
     hikes,
@@ -29,12 +29,12 @@ export async function loadArchivePage(
 }
 
 /** SQLite cannot ignore accents, so the texts are normalized here and cached until the next edit or sync. */
-async function searchHikes({ db, queryClient }: ServiceContext, terms: string[]): Promise<string[]> {
+async function searchHikes({ db, queryClient }: ServiceContext, terms: string[]): Promise<number[]> {
   const hikeTexts = await queryClient.fetchQuery({
     queryKey: queryKeys.hikeTexts,
-    queryFn: () => listHikeTexts(db).map(({ hikeId, text }) => ({ hikeId, text: normalizeSearchText(text) })),
+    queryFn: () => listHikeTexts(db).map(({ rowId, text }) => ({ rowId, text: normalizeSearchText(text) })),
     staleTime: Infinity,
     structuralSharing: false,
   });
-  return hikeTexts.filter(({ text }) => containsAllTerms(text, terms)).map(({ hikeId }) => hikeId);
+  return hikeTexts.filter(({ text }) => containsAllTerms(text, terms)).map(({ rowId }) => rowId);
 }
