@@ -1,4 +1,3 @@
-import { Asset } from "expo-asset";
 import { Map as MapLibreMap, type GeoJSONSource, type StyleSpecification } from "maplibre-gl";
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactElement } from "react";
 
@@ -6,6 +5,8 @@ import { CAMERA_ANIMATION_MS, MAP_ZOOM, NO_PADDING } from "@/constants/map";
 import type { MapViewProps } from "@/platform/map-view";
 import type { CameraTarget, MapOverlay, MapViewport } from "@/types/map";
 import { toCoordinates, toLatLon } from "@/utils/geo/coordinates";
+
+import { mapIconsByName } from "./map-icon-cache";
 
 /** End-to-end tests use these to tap positions and to wait for tiles. */
 export const mountedMaps = new Set<MapLibreMap>();
@@ -71,10 +72,9 @@ function createMap(container: HTMLElement, getProps: () => MapViewProps): MapLib
   map.getCanvas().style.outline = "none";
   moveCamera(map, getProps().initialCamera, 0);
 
-  map.setMissingStyleImageResolver(async (name) => {
-    const asset = Asset.fromModule(getProps().images[name]);
-    const { data: image } = await map.loadImage(asset.uri);
-    if (!map.hasImage(name)) map.addImage(name, image, { pixelRatio: image.width / (asset.width ?? image.width) });
+  map.setMissingStyleImageResolver((name) => {
+    const { image, pixelRatio } = mapIconsByName[name];
+    map.addImage(name, image, { pixelRatio });
   });
   map.on("style.load", () => {
     updateOverlayData(map, getProps().overlays);

@@ -13,6 +13,7 @@ import { BrowserFileStorage } from "./browser-file-storage";
 import { BrowserMapView, mountedMaps } from "./browser-map-view";
 import { BrowserPhotoPicker } from "./browser-photo-picker";
 import { BrowserSharing } from "./browser-sharing";
+import { loadMapIcons } from "./map-icon-cache";
 import { configureMapLibre } from "./maplibre-setup";
 import { PreviewGps } from "./preview-gps";
 
@@ -46,7 +47,7 @@ export function createPreviewPlatform(apiUrl: string): PreviewPlatform {
   const platform: PreviewPlatform = {
     ...standIns,
 
-    openDatabase: () => documents.loadFiles().then(() => database.open()),
+    openDatabase: () => Promise.all([documents.loadFiles(), loadMapIcons()]).then(() => database.open()),
     settingsStorage: AsyncStorage,
 
     documents,
