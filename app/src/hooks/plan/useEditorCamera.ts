@@ -31,9 +31,9 @@ export function useEditorCamera({ mapRef, size, coveredHeight, initialPoints, ge
   const insets = useSafeAreaInsets();
   const sideInset = SIZE.touchTarget + SPACING.xl;
   const padding = {
-    top: insets.top + SPACING.xl,
+    top: insets.top + SIZE.touchTarget,
     right: sideInset,
-    bottom: coveredHeight + SPACING.xl,
+    bottom: coveredHeight + SIZE.touchTarget,
     left: sideInset,
   };
   const [initialCamera] = useState(() => {

@@ -1,6 +1,7 @@
+import { useAtomValue } from "jotai";
 import { useMemo } from "react";
 
-import type { LatLon } from "@/types/geo";
+import { scrubbedPositionAtom } from "@/atoms/scrubbed-position-atom";
 import type { MapOverlay } from "@/types/map";
 import type { Challenge, RouteLine } from "@/types/plan";
 import { createChallengeOverlay } from "@/utils/map-style/challenge-overlay";
@@ -13,11 +14,11 @@ export function useRouteOverlays(
   route: RouteLine | null,
   challenges: Challenge[],
   markers: WaypointMarker[],
-  scrubbedPosition: LatLon | null,
 ): { lineOverlays: MapOverlay[]; markerOverlays: MapOverlay[] } {
   const routeOverlay = useMemo(() => createRouteOverlay(route), [route]);
   const challengeOverlay = useMemo(() => createChallengeOverlay(challenges), [challenges]);
   const waypointOverlay = useMemo(() => createWaypointOverlay(markers), [markers]);
+  const scrubbedPosition = useAtomValue(scrubbedPositionAtom);
   const scrubOverlay = useMemo(() => createScrubOverlay(scrubbedPosition), [scrubbedPosition]);
   return { lineOverlays: [routeOverlay], markerOverlays: [challengeOverlay, waypointOverlay, scrubOverlay] };
 }

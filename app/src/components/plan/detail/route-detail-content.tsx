@@ -8,8 +8,6 @@ import { DateRow } from "@/components/form/date-row";
 import { Panel } from "@/components/layout/panel";
 import { RowGroup } from "@/components/layout/row-group";
 import { ScrollContent } from "@/components/layout/scroll-content";
-import { ExpandedMap } from "@/components/map/expanded-map";
-import { MapHeader } from "@/components/map/map-header";
 import { ChallengePanel } from "@/components/plan/challenge-panel";
 import { DaylightRow } from "@/components/plan/daylight-row";
 import { GradePanel } from "@/components/plan/grade-panel";
@@ -21,18 +19,17 @@ import { Notice } from "@/components/status/notice";
 import { SafetyNotice } from "@/components/status/safety-notice";
 import { ZoneWarnings } from "@/components/zones/zone-warnings";
 import { SPACING } from "@/constants/dimensions";
-import { MAP_ZOOM } from "@/constants/map";
 import { useRestrictionHitsRefresh } from "@/hooks/plan/useRestrictionHitsRefresh";
 import { useRouteAnalysis } from "@/hooks/plan/useRouteAnalysis";
-import { useRouteOverlays } from "@/hooks/plan/useRouteOverlays";
 import { useFormatter } from "@/hooks/settings/useFormatter";
 import type { LatLon } from "@/types/geo";
 import type { IsoDate, PlannedRoute } from "@/types/records";
-import { fitPoints } from "@/utils/geo/camera";
 import { createWaypointMarkers } from "@/utils/map-style/waypoint-overlay";
 import { getEffectiveDate } from "@/utils/plan/draft";
 import { rateRoute } from "@/utils/plan/grades";
 import { calculateSnaps } from "@/utils/plan/waypoints";
+
+import { RouteMap } from "./route-map";
 
 interface Props {
   route: PlannedRoute;
@@ -47,14 +44,11 @@ export function RouteDetailContent({ route, onDateChange }: Props): ReactElement
   const analysis = useRouteAnalysis(route, date);
   useRestrictionHitsRefresh(route, analysis.zoneCheck);
 
-  const [scrubbedPosition, setScrubbedPosition] = useState<LatLon | null>(null);
   const [focusedPosition, setFocusedPosition] = useState<LatLon | null>(null);
-  const camera = useMemo(() => fitPoints([...geometry, ...waypoints]), [geometry, waypoints]);
   const markers = useMemo(
     () => createWaypointMarkers(waypoints, calculateSnaps(waypoints, geometry)),
     [waypoints, geometry],
   );
-  const overlays = useRouteOverlays(route, analysis.challenges, markers, scrubbedPosition);
   const subtitleParts = [
     formatter.formatDate(plannedDate, "weekday"),
     t(route.isRoundTrip ? "plan.roundTrip" : "plan.oneWay"),
@@ -63,8 +57,14 @@ export function RouteDetailContent({ route, onDateChange }: Props): ReactElement
 
   return (
     <ScrollContent>
-      {/* A map keeps its initial camera, so an edit that changes the bounds needs a new one. */}
-      <MapHeader key={JSON.stringify(camera)} initialCamera={camera} zoneDate={date} {...overlays} />
+      <RouteMap
+        route={route}
+        challenges={analysis.challenges}
+        markers={markers}
+        zoneDate={date}
+        focusedPosition={focusedPosition}
+        onCloseFocus={() => setFocusedPosition(null)}
+      />
       <Panel>
         <View style={styles.heading}>
           <View style={styles.titles}>
@@ -73,6 +73,9 @@ export function RouteDetailContent({ route, onDateChange }: Props): ReactElement
           <GradeButton {...rateRoute(route.pathGrades)} />
         </View>
         <RouteStats route={route} />
+        <ZoneWarnings check={analysis.zoneCheck} subject="route" />
+        <RouteProfile route={route} analysis={analysis} />
+        <SnapNotice markers={markers} />
         {date !== plannedDate && (
           <Notice
             tone="info"
@@ -82,9 +85,6 @@ export function RouteDetailContent({ route, onDateChange }: Props): ReactElement
             action={{ label: t("plan.detail.planForToday"), onPress: () => onDateChange(date) }}
           />
         )}
-        <ZoneWarnings check={analysis.zoneCheck} subject="route" />
-        <SnapNotice markers={markers} />
-        <RouteProfile route={route} analysis={analysis} onScrub={setScrubbedPosition} />
       </Panel>
       <SafetyNotice />
       <Panel>
@@ -96,14 +96,6 @@ export function RouteDetailContent({ route, onDateChange }: Props): ReactElement
       <GradePanel pathGrades={route.pathGrades} />
       <ChallengePanel challenges={analysis.challenges} onShowOnMap={setFocusedPosition} />
       <RoutePoiPanel analysis={analysis} onShowOnMap={setFocusedPosition} />
-      {focusedPosition && (
-        <ExpandedMap
-          initialCamera={{ center: focusedPosition, zoom: MAP_ZOOM.closeUp }}
-          zoneDate={date}
-          {...overlays}
-          onClose={() => setFocusedPosition(null)}
-        />
-      )}
     </ScrollContent>
   );
 }

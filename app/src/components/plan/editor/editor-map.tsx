@@ -26,18 +26,10 @@ interface Props {
   editor: RouteEditorState;
   initialCamera: CameraTarget;
   bottomInset: number;
-  scrubbedPosition: LatLon | null;
   onLocate(position: LatLon): void;
 }
 
-export function EditorMap({
-  mapRef,
-  editor,
-  initialCamera,
-  bottomInset,
-  scrubbedPosition,
-  onLocate,
-}: Props): ReactElement {
+export function EditorMap({ mapRef, editor, initialCamera, bottomInset, onLocate }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { draft, routing, analysis, markers, editWaypoints } = editor;
@@ -46,7 +38,7 @@ export function EditorMap({
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const { addAtPoint, moveToPoint } = useMapEdits(mapRef, editor, viewport);
   const markerPoints = useMarkerPoints(mapRef, markers, isMoving ? null : viewport);
-  const overlays = useRouteOverlays(routing.displayedRoute, analysis.challenges, markers, scrubbedPosition);
+  const overlays = useRouteOverlays(routing.displayedRoute, analysis.challenges, markers);
   const locateUser = useLocateUser();
   const userPosition = useUserPosition();
   const positionOverlay = useMemo(() => createPositionOverlay(userPosition), [userPosition]);

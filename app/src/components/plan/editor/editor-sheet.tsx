@@ -67,8 +67,11 @@ export function EditorSheet({
       .onChange(({ changeY }) => height.set(clamp(height.get() - changeY, collapsedHeight, expandedHeight)))
       .onEnd(({ velocityY }) => {
         const shouldExpand = height.get() - velocityY * FLING_DURATION_S > (collapsedHeight + expandedHeight) / 2;
-        height.set(withTiming(shouldExpand ? expandedHeight : collapsedHeight, TIMING));
-        scheduleOnRN(onExpandedChange, shouldExpand);
+        height.set(
+          withTiming(shouldExpand ? expandedHeight : collapsedHeight, TIMING, (isFinished) => {
+            if (isFinished) scheduleOnRN(onExpandedChange, shouldExpand);
+          }),
+        );
       });
   }
 

@@ -19,12 +19,11 @@ import { StartFromPositionButton } from "./start-from-position-button";
 
 interface Props {
   editor: RouteEditorState;
-  onScrub(position: LatLon | null): void;
   onStartSet(position: LatLon): void;
 }
 
 /** The next step, the reason why there is no route, or the route's warnings and profile. */
-export function EditorSummary({ editor, onScrub, onStartSet }: Props): ReactElement {
+export function EditorSummary({ editor, onStartSet }: Props): ReactElement {
   const { t } = useTranslation();
   const { draft, routing, analysis, markers } = editor;
 
@@ -69,12 +68,12 @@ export function EditorSummary({ editor, onScrub, onStartSet }: Props): ReactElem
       <ZoneWarnings check={analysis.zoneCheck} subject="route" />
       <SnapNotice markers={markers} />
       <AlternativeNotice editor={editor} />
-      <RouteProfile route={routing.displayedRoute} analysis={analysis} height={SIZE.compactChart} onScrub={onScrub} />
+      <RouteProfile route={routing.displayedRoute} analysis={analysis} height={SIZE.compactChart} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  summary: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   outdated: { opacity: DISABLED_OPACITY },
 });

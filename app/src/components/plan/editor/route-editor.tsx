@@ -39,7 +39,6 @@ export function RouteEditor({ savedRoute, destination, defaultCamera, size }: Pr
   });
   const [isExpanded, setIsExpanded] = useState(false);
   const [collapsedHeight, setCollapsedHeight] = useState(0);
-  const [scrubbedPosition, setScrubbedPosition] = useState<LatLon | null>(null);
 
   function showOnMap(position: LatLon, zoom: number): void {
     setIsExpanded(false);
@@ -55,7 +54,6 @@ export function RouteEditor({ savedRoute, destination, defaultCamera, size }: Pr
         editor={editor}
         initialCamera={camera.initialCamera ?? defaultCamera}
         bottomInset={collapsedHeight}
-        scrubbedPosition={scrubbedPosition}
         onLocate={camera.centerOn}
       />
       <EditorSheet
@@ -64,7 +62,7 @@ export function RouteEditor({ savedRoute, destination, defaultCamera, size }: Pr
         onExpandedChange={setIsExpanded}
         onCollapsedHeightChange={setCollapsedHeight}
         header={<EditorHeader editor={editor} save={save} isExpanded={isExpanded} onExpandedChange={setIsExpanded} />}
-        summary={<EditorSummary editor={editor} onScrub={setScrubbedPosition} onStartSet={showStart} />}
+        summary={<EditorSummary editor={editor} onStartSet={showStart} />}
         details={
           <EditorDetails
             editor={editor}

@@ -27,12 +27,15 @@ export function WaypointPanel({ editor, onStartSet }: Props): ReactElement {
   function describeWaypoint(index: number): string | undefined {
     if (!route) return undefined;
     const snap = route.snappedWaypoints[index];
-    const description = t("plan.waypoints.position", {
-      distance: formatter.formatDistance(editor.analysis.distancesM[snap.geometryIdx]).text,
-      elevation: formatter.formatElevation(route.geometry[snap.geometryIdx].ele).text,
-    });
-    if (!isDistantSnap(snap)) return description;
-    return `${description}\n${t("plan.waypoints.snap", { distance: formatter.formatDistance(snap.snapDistanceM).text })}`;
+    const distanceM = editor.analysis.distancesM[snap.geometryIdx];
+    const parts = [
+      index > 0 && t("plan.waypoints.distance", { distance: formatter.formatDistance(distanceM).text }),
+      t("plan.waypoints.elevation", {
+        elevation: formatter.formatElevation(route.geometry[snap.geometryIdx].ele).text,
+      }),
+      isDistantSnap(snap) && t("plan.waypoints.snap", { distance: formatter.formatDistance(snap.snapDistanceM).text }),
+    ];
+    return parts.filter(Boolean).join(" · ");
   }
 
   return (

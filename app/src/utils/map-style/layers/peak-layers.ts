@@ -39,7 +39,8 @@ export function createPeakLayer(
       "text-size": isPeak ? interpolateByZoom({ 8: 10, 13: 12, 16: 14 }) : 11,
       "text-line-height": 1.15,
       "text-anchor": "top",
-      "text-offset": [0, 0.65],
+      // Clears the disc of a waypoint on the peak.
+      "text-offset": [0, 0.95],
       "text-padding": interpolateByZoom({ 9: 12, 11: 2 }),
       // From this zoom on, the symbol stays when its text has no room.
       "text-optional": ["step", ["zoom"], false, 13, true],
