@@ -8,6 +8,11 @@ export interface SourcedItems<Item> {
   sourceStatuses: SourceStatus[];
 }
 
+interface Region {
+  bbox: BoundingBox;
+  importedAt: number;
+}
+
 export async function fetchZones(api: Api, bounds: BoundingBox): Promise<SourcedItems<RestrictionZone>> {
   const params = { query: { bbox: bounds.join(",") } };
   const { zones, sourceStatuses } = await sendRequest(api, (client, signal) =>
@@ -22,8 +27,17 @@ export async function fetchPois(api: Api, bounds: BoundingBox): Promise<SourcedI
   return { items: pois, sourceStatuses };
 }
 
+export async function fetchRegions(api: Api, abortSignal?: AbortSignal): Promise<Region[]> {
+  const { regions } = await sendRequest(api, (client, signal) => client.GET("/regions", { signal }), {
+    signal: abortSignal,
+  });
+  return regions.map(({ bbox: [west, south, east, north], importedAt }) => ({
+    bbox: [west, south, east, north],
+    importedAt: Date.parse(importedAt),
+  }));
+}
+
 /** The bounds of each region for which the server has a map. */
 export async function fetchCoverage(api: Api): Promise<BoundingBox[]> {
-  const { regions } = await sendRequest(api, (client, signal) => client.GET("/regions", { signal }));
-  return regions.map(({ bbox: [west, south, east, north] }) => [west, south, east, north]);
+  return (await fetchRegions(api)).map(({ bbox }) => bbox);
 }

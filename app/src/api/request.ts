@@ -20,10 +20,13 @@ export interface RequestOptions {
 /** The server answered with one of its error codes. */
 export class ApiError extends Error {
   readonly body: ApiErrorBody;
+  /** The response's Retry-After, which the server sends in seconds. */
+  readonly retryAfterMs: number | null;
 
-  constructor(body: ApiErrorBody) {
+  constructor(body: ApiErrorBody, headers: Headers) {
     super(`The server refused the request with code ${body.code}.`);
     this.body = body;
+    this.retryAfterMs = Number(headers.get("Retry-After")) * SECOND_MS || null;
   }
 }
 
@@ -48,7 +51,8 @@ export async function sendRequest<Data>(
   try {
     const { data, error, response } = await call(api.client, controller.signal);
     if (response.ok) return data as Data;
-    throw isErrorBody(error) ? new ApiError(error) : new Error(`Unexpected response with status ${response.status}.`);
+    if (isErrorBody(error)) throw new ApiError(error, response.headers);
+    throw new Error(`Unexpected response with status ${response.status}.`);
   } catch (error) {
     if (error instanceof ApiError || signal?.aborted) throw error;
     api.onConnectionFailure();

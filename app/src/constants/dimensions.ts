@@ -10,6 +10,7 @@ export const ICON_SIZE = { sm: 16, md: 20, lg: 24, xl: 32 } as const;
 
 export const SIZE = {
   border: 1,
+  frame: 2,
   stripe: 4,
   progressBar: 6,
   badge: 24,
@@ -26,6 +27,7 @@ export const SIZE = {
   textArea: 112,
   compactChart: 120,
   chart: 150,
+  compactMap: 220,
   illustration: 220,
   mapHeader: 260,
   dialog: 400,

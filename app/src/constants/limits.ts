@@ -11,3 +11,8 @@ export const MAX_ROUTE_DISTANCE_M = 300_000;
 export const MAX_GPX_SIZE_BYTES = 20 * 1024 ** 2;
 /** Applies to the GPX entries of one zip; 2,000 hikes of 5,000 points take about 1.2 GB. */
 export const MAX_UNPACKED_GPX_BYTES = 2 * 1024 ** 3;
+
+/** An offline area of any shape may have the surface of a square with this side. */
+export const MAX_OFFLINE_SQUARE_SIDE_M = 100_000;
+/** Downloads leave this much storage free, so that a recording can always be saved. */
+export const STORAGE_RESERVE_BYTES = 50e6;

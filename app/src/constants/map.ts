@@ -10,6 +10,9 @@ export const MAP_ZOOM = {
   closeUp: 15.5,
 } as const;
 
+/** The highest zoom at which the server has each tile layer. */
+export const MAX_TILE_ZOOM = { base: 14, terrain: 13, slope: 14 } as const;
+
 export const CAMERA_ANIMATION_MS = 500;
 
 export const NO_PADDING: EdgePadding = { top: 0, right: 0, bottom: 0, left: 0 };

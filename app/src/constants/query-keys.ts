@@ -1,5 +1,6 @@
 import type { RouteRequest } from "@/types/api";
 import type { ArchiveFilter } from "@/types/archive";
+import type { BoundingBox } from "@/types/geo";
 import type { GridCell } from "@/types/map-data";
 
 /** Prefix of every query on the user's records; any edit or sync invalidates them all. */
@@ -7,6 +8,9 @@ const records = ["records"] as const;
 
 /** Prefix of every query that is refetched when the server becomes reachable or unreachable. */
 const mapData = ["mapData"] as const;
+
+/** Prefix of every query on the offline areas. */
+const offline = ["offline"] as const;
 
 export const queryKeys = {
   records,
@@ -23,6 +27,11 @@ export const queryKeys = {
   candidateTrack: (candidateId: string) => ["candidateTrack", candidateId],
   candidateSummits: (candidateId: string) => [...mapData, "candidateSummits", candidateId],
   exportableHikeCount: [...records, "exportableHikeCount"],
+
+  offline,
+  offlineAreas: [...offline, "areas"],
+  storageUsage: [...offline, "storageUsage"],
+  areaSize: (bbox: BoundingBox) => [...mapData, "areaSize", bbox],
 
   routes: [...records, "routes"],
   route: (routeId: string | null) => [...records, "route", routeId],

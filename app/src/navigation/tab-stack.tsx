@@ -9,6 +9,8 @@ import { HikeScreen } from "@/components/hike/hike-screen";
 import { ImportPreviewScreen } from "@/components/import/import-preview-screen";
 import { ImportTrackScreen } from "@/components/import/import-track-screen";
 import { MapScreen } from "@/components/map/map-screen";
+import { AreaPickerScreen } from "@/components/offline/area-picker-screen";
+import { OfflineAreasScreen } from "@/components/offline/offline-areas-screen";
 import { RouteDetailScreen } from "@/components/plan/detail/route-detail-screen";
 import { RouteEditorScreen } from "@/components/plan/editor/route-editor-screen";
 import { PlanScreen } from "@/components/plan/plan-screen";
@@ -49,6 +51,9 @@ export function TabStack({ homeScreen }: Props): ReactElement {
       <Stack.Screen name="RouteEditor" component={RouteEditorScreen} options={{ gestureEnabled: false }} />
       <Stack.Screen name="RouteDetail" component={RouteDetailScreen} />
       <Stack.Screen name="CommunitySearch" component={CommunitySearchScreen} />
+
+      <Stack.Screen name="OfflineAreas" component={OfflineAreasScreen} />
+      <Stack.Screen name="OfflineAreaPicker" component={AreaPickerScreen} options={{ gestureEnabled: false }} />
 
       <Stack.Screen name="SettingsHome" component={SettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />

@@ -2,6 +2,7 @@ import { startConnectionMonitor } from "./connection/connection-monitor";
 import type { ServiceContext } from "./context";
 import { startTemporaryFileCleanup } from "./gpx/temporary-files";
 import { startLocationAccessMonitor } from "./location/access-monitor";
+import { startOfflineDownloads } from "./offline/offline-job";
 import { startPhotoRecovery } from "./photo/add-photos";
 import { startRecordingMonitor } from "./recording/recording-monitor";
 import { startSummitDetection } from "./summit/detection-job";
@@ -13,6 +14,7 @@ const BACKGROUND_JOBS: BackgroundJob[] = [
   startConnectionMonitor,
   startLocationAccessMonitor,
   startRecordingMonitor,
+  startOfflineDownloads,
   startPhotoRecovery,
   startSummitDetection,
   startTemporaryFileCleanup,

@@ -20,6 +20,9 @@ export type StackParamList = {
   ImportPreview: { importId: string };
   ImportTrack: { importId: string; candidateId: string };
 
+  OfflineAreas: undefined;
+  OfflineAreaPicker: undefined;
+
   SummitsHome: undefined;
   SummitDetail: { summitId: string };
 

@@ -2,22 +2,28 @@ import { useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import type { IconButtonProps } from "@/components/form/icon-button";
+import { DownloadSheet } from "@/components/offline/download-sheet";
 import { RecordingControls } from "@/components/recording/recording-controls";
 import { RecordingNotices } from "@/components/recording/recording-notices";
 import { ZoneSheet } from "@/components/zones/zone-sheet";
 import { MAP_ZOOM } from "@/constants/map";
+import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { useLayoutSize } from "@/hooks/app/useLayoutSize";
 import { useLocateUser } from "@/hooks/location/useLocateUser";
 import { useUserPosition } from "@/hooks/location/useUserPosition";
 import { useFollowPosition } from "@/hooks/map/useFollowPosition";
 import { useMapSelection } from "@/hooks/map/useMapSelection";
+import { useOfflineCoverage } from "@/hooks/offline/useOfflineCoverage";
 import { useIsRecording } from "@/hooks/recording/useIsRecording";
 import { useRecordingOverlays } from "@/hooks/recording/useRecordingOverlays";
 import { useUpdateSettings } from "@/hooks/settings/useUpdateSettings";
 import type { MapViewHandle } from "@/platform/map-view";
+import type { BoundingBox } from "@/types/geo";
 import type { CameraTarget, MapViewport } from "@/types/map";
 import { getToday } from "@/utils/date/local-date";
 import { createPositionOverlay } from "@/utils/map-style/position-overlay";
+import { createAreaOverlay } from "@/utils/offline/area-overlay";
 
 import { FullScreenMap } from "./full-screen-map";
 import { MapStatus } from "./map-status";
@@ -30,6 +36,7 @@ interface Props {
 /** The Map tab's map, with the user's position, the recording and the sheets for what is tapped. */
 export function BrowseMap({ initialCamera }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const updateSettings = useUpdateSettings();
   const mapRef = useRef<MapViewHandle>(null);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
@@ -39,6 +46,15 @@ export function BrowseMap({ initialCamera }: Props): ReactElement {
   const recordingOverlays = useRecordingOverlays();
   const controlsSize = useLayoutSize();
   const bottomInset = isRecording ? controlsSize.height : 0;
+
+  const offlineCoverage = useOfflineCoverage();
+  const areaOverlay = useMemo(() => createAreaOverlay(offlineCoverage ?? []), [offlineCoverage]);
+  const [downloadBounds, setDownloadBounds] = useState<BoundingBox | null>(null);
+  const downloadButton: IconButtonProps = {
+    icon: "download-outline",
+    label: t("offline.download.visibleArea"),
+    onPress: () => setDownloadBounds(viewport?.bounds ?? null),
+  };
 
   const locateUser = useLocateUser();
   const position = useUserPosition();
@@ -67,10 +83,11 @@ export function BrowseMap({ initialCamera }: Props): ReactElement {
       <FullScreenMap
         mapRef={mapRef}
         initialCamera={initialCamera}
-        lineOverlays={recordingOverlays}
+        lineOverlays={[areaOverlay, ...recordingOverlays]}
         markerOverlays={[positionOverlay]}
         bottomInset={bottomInset}
         notices={isRecording ? <RecordingNotices /> : viewport && <MapStatus mapRef={mapRef} viewport={viewport} />}
+        topButtons={isRecording ? [] : [downloadButton]}
         bottomButtons={[
           isFollowing
             ? { icon: "crosshairs-gps", color: "primary", label: t("map.stopFollowing"), onPress: stopFollowing }
@@ -85,6 +102,13 @@ export function BrowseMap({ initialCamera }: Props): ReactElement {
       </View>
       {poi && <PoiSheet poi={poi} userPosition={position} onClose={clearSelection} />}
       {zones.length > 0 && <ZoneSheet zones={zones} date={getToday()} onClose={clearSelection} />}
+      {downloadBounds && (
+        <DownloadSheet
+          bbox={downloadBounds}
+          onQueued={() => navigation.navigate("OfflineAreas")}
+          onClose={() => setDownloadBounds(null)}
+        />
+      )}
     </View>
   );
 }

@@ -1,15 +1,17 @@
 import type { ReactElement, RefObject } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Notice } from "@/components/status/notice";
+import { Notice, type NoticeProps } from "@/components/status/notice";
 import { MAP_ZOOM, NO_PADDING } from "@/constants/map";
 import { useViewportData } from "@/hooks/map-data/useViewportData";
 import { useCoverage } from "@/hooks/map/useCoverage";
+import { useOfflineCoverage } from "@/hooks/offline/useOfflineCoverage";
 import { useFormatter } from "@/hooks/settings/useFormatter";
 import { useSetting } from "@/hooks/settings/useSetting";
 import type { MapViewHandle } from "@/platform/map-view";
 import { findWorstFreshness } from "@/services/map-data/cell-cache";
 import { POIS, ZONES } from "@/services/map-data/datasets";
+import type { BoundingBox } from "@/types/geo";
 import type { MapViewport } from "@/types/map";
 import { findNearestBounds, intersectsBounds } from "@/utils/geo/bounds";
 
@@ -23,23 +25,40 @@ export function MapStatus({ mapRef, viewport }: Props): ReactElement | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const coverage = useCoverage().data;
+  const offlineCoverage = useOfflineCoverage();
   const isZoneLayerOn = useSetting("mapLayers").zones;
   const zones = useViewportData(ZONES, viewport);
   const pois = useViewportData(POIS, viewport);
 
-  if (coverage && !coverage.some((bounds) => intersectsBounds(bounds, viewport.bounds))) {
-    const bounds = findNearestBounds(coverage, viewport.center);
-    const action = bounds && {
-      label: t("map.status.showCoverage"),
-      onPress: () => mapRef.current?.moveCamera({ bounds, padding: NO_PADDING }),
-    };
+  function isOutside(boxes: BoundingBox[]): boolean {
+    return !boxes.some((bounds) => intersectsBounds(bounds, viewport.bounds));
+  }
+
+  function createMoveAction(label: string, boxes: BoundingBox[]): NoticeProps["action"] {
+    const bounds = findNearestBounds(boxes, viewport.center);
+    return bounds && { label, onPress: () => mapRef.current?.moveCamera({ bounds, padding: NO_PADDING }) };
+  }
+
+  if (offlineCoverage && isOutside(offlineCoverage)) {
+    return (
+      <Notice
+        isFloating
+        tone="warning"
+        icon="download-off-outline"
+        title={t("offline.map.outsideTitle")}
+        message={t("offline.map.outsideMessage")}
+        action={createMoveAction(t("offline.map.showArea"), offlineCoverage)}
+      />
+    );
+  }
+  if (coverage && isOutside(coverage)) {
     return (
       <Notice
         isFloating
         tone="warning"
         icon="map-marker-off-outline"
         title={t("map.status.outsideCoverage")}
-        action={action}
+        action={createMoveAction(t("map.status.showCoverage"), coverage)}
       />
     );
   }

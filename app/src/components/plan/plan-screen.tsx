@@ -29,6 +29,7 @@ export function PlanScreen({ navigation }: ScreenProps<"PlanHome">): ReactElemen
     >
       <View style={styles.shortcuts}>
         <Chip icon="magnify" label={t("community.title")} onPress={() => navigation.navigate("CommunitySearch")} />
+        <Chip icon="download" label={t("offline.title")} onPress={() => navigation.navigate("OfflineAreas")} />
       </View>
       <QueryContent query={routesQuery} skeleton={<ListSkeleton />}>
         {(routes) =>

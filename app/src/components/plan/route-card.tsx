@@ -5,6 +5,7 @@ import { Badge } from "@/components/display/badge";
 import { GradeBadge } from "@/components/display/grade-badge";
 import { LineThumbnail } from "@/components/display/line-thumbnail";
 import { ThumbnailCard } from "@/components/display/thumbnail-card";
+import { OfflineBadge } from "@/components/offline/offline-badge";
 import type { RouteSummary } from "@/types/records";
 import { rateRoute } from "@/utils/plan/grades";
 
@@ -24,6 +25,7 @@ export function RouteCard({ route, onPress }: Props): ReactElement {
       onPress={onPress}
     >
       <GradeBadge {...rateRoute(route.pathGrades)} />
+      <OfflineBadge line={route.previewLine} />
       {zoneCount > 0 && (
         <Badge tone="danger" icon="alert-outline" label={t("plan.restrictionCount", { count: zoneCount })} />
       )}

@@ -2,6 +2,7 @@ CREATE TABLE `cached_cell` (
 	`dataset` text NOT NULL,
 	`cell_id` text NOT NULL,
 	`checked_at` integer,
+	`saved_at` integer NOT NULL,
 	`items` text NOT NULL,
 	PRIMARY KEY(`dataset`, `cell_id`)
 );
@@ -75,6 +76,32 @@ CREATE INDEX `photo_hike_index` ON `photo` (`hike_id`);--> statement-breakpoint
 CREATE TABLE `track` (
 	`hike_id` text PRIMARY KEY NOT NULL,
 	`encoded_track` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `area_tile` (
+	`area_id` text NOT NULL,
+	`tile_key` text NOT NULL,
+	PRIMARY KEY(`area_id`, `tile_key`)
+);
+--> statement-breakpoint
+CREATE INDEX `area_tile_tile_key` ON `area_tile` (`tile_key`);--> statement-breakpoint
+CREATE TABLE `offline_area` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`bbox` text NOT NULL,
+	`status` text NOT NULL,
+	`failure` text,
+	`created_at` integer NOT NULL,
+	`requested_at` integer NOT NULL,
+	`downloaded_at` integer,
+	`staged_version` integer,
+	`is_installing` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `tile` (
+	`key` text PRIMARY KEY NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`data_version` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `recorded_point` (

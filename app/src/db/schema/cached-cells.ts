@@ -8,6 +8,7 @@ export const cachedCells = sqliteTable(
     cellId: text().notNull(),
     /** When `items` was last known to be complete; null if it never was. */
     checkedAt: integer(),
+    savedAt: integer().notNull(),
     items: text({ mode: "json" }).$type<unknown[]>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.dataset, table.cellId] })],

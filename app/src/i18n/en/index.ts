@@ -6,6 +6,7 @@ export { gpx } from "./gpx";
 export { hike } from "./hike";
 export { location } from "./location";
 export { map } from "./map";
+export { offline } from "./offline";
 export { photo } from "./photo";
 export { plan } from "./plan";
 export { recording } from "./recording";

@@ -15,9 +15,13 @@ export function createProgressReporter(signal: AbortSignal, onProgress: (fractio
       await new Promise((resolve) => setTimeout(resolve, 0));
       lastReportTime = performance.now();
     }
-    // React Native's AbortSignal has no throwIfAborted.
-    if (signal.aborted) throw new Error("The task was aborted through its signal.");
+    throwIfAborted(signal);
   };
+}
+
+/** React Native's AbortSignal lacks the method of this name. */
+export function throwIfAborted(signal: AbortSignal): void {
+  if (signal.aborted) throw new Error("The task was aborted through its signal.");
 }
 
 /** The reporter of a step that starts at `startFraction` of the task and takes `share` of it. */

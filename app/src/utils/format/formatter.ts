@@ -26,7 +26,7 @@ export interface Measure {
   text: string;
 }
 
-const MISSING_MEASURE = createMeasure("–", "");
+export const MISSING_MEASURE = createMeasure("–", "");
 
 /** Formats every quantity and date for one unit system and locale. A null quantity gives "–". */
 export class Formatter {
@@ -93,7 +93,8 @@ export class Formatter {
     return createMeasure(`${Math.floor(minutes / 60)}:${padTwoDigits(minutes % 60)}:${padTwoDigits(seconds % 60)}`, "");
   }
 
-  formatFileSize(sizeBytes: number): Measure {
+  formatFileSize(sizeBytes: number | null): Measure {
+    if (sizeBytes === null) return MISSING_MEASURE;
     if (sizeBytes < 1e6) return createMeasure(this.formatNumber(Math.ceil(sizeBytes / 1e3)), "kB");
     if (sizeBytes < 1e9) return createMeasure(this.formatNumber(sizeBytes / 1e6, sizeBytes < 1e7 ? 1 : 0), "MB");
     return createMeasure(this.formatNumber(sizeBytes / 1e9, 1), "GB");

@@ -41,6 +41,16 @@ export function getCenter([west, south, east, north]: BoundingBox): LatLon {
   return { lat: (south + north) / 2, lon: (west + east) / 2 };
 }
 
+/** Counterclockwise from the south-west. */
+export function listCorners([west, south, east, north]: BoundingBox): LatLon[] {
+  return [
+    { lat: south, lon: west },
+    { lat: south, lon: east },
+    { lat: north, lon: east },
+    { lat: north, lon: west },
+  ];
+}
+
 export function findNearestBounds(candidates: BoundingBox[], position: LatLon): BoundingBox | undefined {
   const getDistanceM = (bounds: BoundingBox): number => calculateDistance(getCenter(bounds), position);
   return [...candidates].sort((first, second) => getDistanceM(first) - getDistanceM(second)).at(0);

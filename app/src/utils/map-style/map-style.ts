@@ -1,5 +1,6 @@
 import type { StyleSpecification } from "@maplibre/maplibre-react-native";
 
+import { MAX_TILE_ZOOM } from "@/constants/map";
 import type { UnitSystem } from "@/types/settings";
 
 import { createLabelLayers } from "./layers/label-layers";
@@ -25,9 +26,15 @@ export function createMapStyle({ tilesUrl, glyphsUrl, units, relief, slope }: Ma
     version: 8,
     glyphs: `${glyphsUrl}/{fontstack}/{range}.pbf`,
     sources: {
-      base: { type: "vector", tiles: getTileUrls("base"), maxzoom: 14 },
-      terrain: { type: "raster-dem", tiles: getTileUrls("terrain"), encoding: "terrarium", tileSize: 256, maxzoom: 13 },
-      slope: { type: "raster", tiles: getTileUrls("slope"), tileSize: 256, maxzoom: 14 },
+      base: { type: "vector", tiles: getTileUrls("base"), maxzoom: MAX_TILE_ZOOM.base },
+      terrain: {
+        type: "raster-dem",
+        tiles: getTileUrls("terrain"),
+        encoding: "terrarium",
+        tileSize: 256,
+        maxzoom: MAX_TILE_ZOOM.terrain,
+      },
+      slope: { type: "raster", tiles: getTileUrls("slope"), tileSize: 256, maxzoom: MAX_TILE_ZOOM.slope },
     },
     layers: [
       ...LAND_COVER_LAYERS,

@@ -8,7 +8,7 @@ import { HARDEST_GRADE, toGrade } from "./grade-numbers";
 import type { RoutingGraph } from "./graph";
 import { RouteError } from "./route-error";
 
-const MAX_SNAP_DISTANCE_M = 500;
+export const MAX_SNAP_DISTANCE_M = 500;
 /**
  * The grade limit may add this much to a snap distance. More would replace the destination, for example a T4 summit
  * by a T2 path below it.

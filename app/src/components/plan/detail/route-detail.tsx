@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { ActionSheet } from "@/components/dialog/action-sheet";
 import { NameDialog } from "@/components/dialog/name-dialog";
-import { ButtonRow } from "@/components/form/button-row";
+import { Button } from "@/components/form/button";
 import { Screen } from "@/components/layout/screen";
+import { RouteDownloadBar } from "@/components/offline/route-download-bar";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { useConfirmation } from "@/hooks/app/useConfirmation";
 import { useExportGpx } from "@/hooks/gpx/useExportGpx";
@@ -59,16 +60,15 @@ export function RouteDetail({ route }: Props): ReactElement {
         { icon: "dots-vertical", label: t("common.actions.more"), onPress: () => setOpenModal("actions") },
       ]}
       footer={
-        <ButtonRow
-          buttons={[
-            {
-              variant: "record",
-              icon: "record-circle-outline",
-              label: t("plan.detail.startRecording"),
-              onPress: () => startRecording(route.id),
-            },
-          ]}
-        />
+        <>
+          <RouteDownloadBar route={route} />
+          <Button
+            variant="record"
+            icon="record-circle-outline"
+            label={t("plan.detail.startRecording")}
+            onPress={() => startRecording(route.id)}
+          />
+        </>
       }
     >
       <RouteDetailContent route={route} onDateChange={(plannedDate) => update.mutate({ plannedDate })} />
