@@ -19,8 +19,8 @@ interface Props {
 }
 
 const VARIANTS = {
-  recording: { icon: "record-circle-outline", background: "tertiary", content: "onTertiary" },
-  paused: { icon: "pause", background: "secondaryContainer", content: "onSecondaryContainer" },
+  recording: { icon: "record-circle-outline", background: "tertiaryContainer", content: "tertiary" },
+  paused: { icon: "pause", background: "surfaceVariant", content: "onSurfaceVariant" },
   alert: { icon: "alert", background: "error", content: "onError" },
 } as const;
 

@@ -46,7 +46,7 @@ export function RecordingHeader({ recording, isProfileOpen, onToggleProfile }: P
       )}
       <PhotoButton hikeId={recording.hikeId} />
       <IconButton
-        icon={isProfileOpen ? "chevron-down" : "chart-areaspline-variant"}
+        icon={isProfileOpen ? "chevron-down" : "chart-line"}
         label={t(isProfileOpen ? "recording.actions.hideProfile" : "recording.actions.showProfile")}
         onPress={onToggleProfile}
       />

@@ -1,15 +1,17 @@
-import { useAtom, useAtomValue } from "jotai";
+import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { routeLinesAtom } from "@/atoms/recording-atoms";
+import { useServiceContext } from "@/hooks/app/useServiceContext";
 import { useIsOnline } from "@/hooks/connection/useIsOnline";
 import { useLocationAccess } from "@/hooks/location/useLocationAccess";
 import { useZoneCheck } from "@/hooks/map-data/useZoneCheck";
 import { useFormatter } from "@/hooks/settings/useFormatter";
 import { useSetting } from "@/hooks/settings/useSetting";
 import { areNotificationsDeniedAtom } from "@/services/recording/notifications";
-import { dismissedAlertIdsAtom, writeFailureAtom } from "@/services/recording/recording-store";
+import { dismissAlert } from "@/services/recording/recorder";
+import { writeFailureAtom } from "@/services/recording/recording-store";
 import { hasTrackingFailedAtom } from "@/services/recording/tracking";
 import { getToday } from "@/utils/date/local-date";
 import { describeAlert, type AlertText } from "@/utils/recording/alert-text";
@@ -26,9 +28,9 @@ export interface VisibleAlert extends AlertText {
 /** The most urgent alert that the hiker has not dismissed. It checks the bound route's zones for today. */
 export function useRecordingAlert(recording: Recording): VisibleAlert | null {
   const { t } = useTranslation();
+  const context = useServiceContext();
   const formatter = useFormatter();
   const [today] = useState(getToday);
-  const [dismissedIds, setDismissedIds] = useAtom(dismissedAlertIdsAtom);
   const alerts = listAlerts({
     recording,
     time: useRecordingClock(),
@@ -41,11 +43,11 @@ export function useRecordingAlert(recording: Recording): VisibleAlert | null {
     zoneCheck: useZoneCheck(useAtomValue(routeLinesAtom), today),
   });
 
-  const alert = alerts.find((candidate) => !dismissedIds.includes(getAlertId(candidate)));
+  const alert = alerts.find((candidate) => !recording.dismissedAlertIds.includes(getAlertId(candidate)));
   if (!alert) return null;
   return {
     ...describeAlert(alert, t, formatter),
     alert,
-    dismiss: () => setDismissedIds((ids) => [...ids, getAlertId(alert)]),
+    dismiss: () => dismissAlert(context, alert),
   };
 }

@@ -121,7 +121,7 @@ export const recording = {
     weather: "Wetterwarnungen",
     weatherDescription: "Gewitter, starke Böen und Starkregen",
     offRoute: "Abweichung von der Route",
-    offRouteDescription: "Wenn du die Route verlässt, der du folgst",
+    offRouteDescription: "Wenn du deine Route verlässt",
     threshold: "Abstand zur Route",
     allow: "Erlauben",
   },

@@ -111,7 +111,7 @@ export const recording = {
     weather: "Weather alerts",
     weatherDescription: "Thunderstorms, strong gusts and heavy rain",
     offRoute: "Off-route alerts",
-    offRouteDescription: "When you leave the route that you follow",
+    offRouteDescription: "When you leave your route",
     threshold: "Distance from the route",
     allow: "Allow",
   },

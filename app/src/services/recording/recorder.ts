@@ -5,6 +5,7 @@ import { i18next } from "@/i18n";
 import type { ServiceContext } from "@/services/context";
 import { deleteHike } from "@/services/hike/delete-hike";
 import { createRandomId } from "@/utils/record/ids";
+import { getAlertId, type RecordingAlert } from "@/utils/recording/alerts";
 import { splitIntoSegments } from "@/utils/recording/live-track";
 import { ON_ROUTE } from "@/utils/recording/off-route";
 import { applyPause, applyResume, createRecording, endSegment, type Recording } from "@/utils/recording/recording";
@@ -13,7 +14,6 @@ import {
   boundRouteAtom,
   commitState,
   commitUpdate,
-  dismissedAlertIdsAtom,
   publishRecording,
   recordingAtom,
   refreshBoundRoute,
@@ -47,9 +47,19 @@ export async function resumeRecording(context: ServiceContext): Promise<void> {
 
 /** Makes the active recording follow another route. The track stays. */
 export function bindRoute(context: ServiceContext, routeId: string): void {
-  commitState(context, { ...getRecording(context), routeId, progress: null, offRoute: ON_ROUTE });
-  context.store.set(dismissedAlertIdsAtom, []);
+  commitState(context, {
+    ...getRecording(context),
+    routeId,
+    progress: null,
+    offRoute: ON_ROUTE,
+    dismissedAlertIds: [],
+  });
   refreshBoundRoute(context);
+}
+
+export function dismissAlert(context: ServiceContext, alert: RecordingAlert): void {
+  const recording = getRecording(context);
+  commitState(context, { ...recording, dismissedAlertIds: [...recording.dismissedAlertIds, getAlertId(alert)] });
 }
 
 /**

@@ -15,15 +15,12 @@ export const boundRouteAtom = atom<IndexedRoute | null>(null);
 /** Set while SQLite rejects writes. `unsavedPoints` are written with the next commit that succeeds. */
 export const writeFailureAtom = atom<{ failedAt: number; unsavedPoints: RecordedPoint[] } | null>(null);
 
-export const dismissedAlertIdsAtom = atom<string[]>([]);
-
 /** Replaces the state in memory with what SQLite holds. */
 export function publishRecording(context: ServiceContext, recording: Recording | null, points: RecordedPoint[]): void {
   const { store } = context;
   store.set(recordingAtom, recording);
   store.set(liveTrackAtom, extendLiveTrack(EMPTY_LIVE_TRACK, points));
   store.set(writeFailureAtom, null);
-  store.set(dismissedAlertIdsAtom, []);
   refreshBoundRoute(context);
 }
 

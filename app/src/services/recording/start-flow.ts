@@ -5,11 +5,9 @@ import type { ServiceContext } from "@/services/context";
 import { refreshLocationAccess, requestForegroundAccess } from "@/services/location/location-access";
 import type { AccessProblem, LocationAccess } from "@/types/location";
 import { findAccessProblem } from "@/utils/location/access";
-import { getAlertId } from "@/utils/recording/alerts";
 
 import { requestNotificationPermission } from "./notifications";
-import { startRecording } from "./recorder";
-import { dismissedAlertIdsAtom } from "./recording-store";
+import { dismissAlert, startRecording } from "./recorder";
 
 /** Each step but "pending" waits for the user's answer in a dialog. */
 export type StartStep = "pending" | AccessProblem | "disclosure" | "whileUsing" | "failed";
@@ -37,7 +35,7 @@ export function declineDisclosure({ store }: ServiceContext, routeId: string | n
 export function acceptGapWarning(context: ServiceContext, routeId: string | null): Promise<void> {
   return runStep(context, routeId, async () => {
     await startWithNotifications(context, routeId);
-    context.store.set(dismissedAlertIdsAtom, [getAlertId({ kind: "whileUsing" })]);
+    dismissAlert(context, { kind: "whileUsing" });
     return null;
   });
 }

@@ -10,7 +10,7 @@ import { NO_WEATHER, type WeatherState } from "./weather";
 
 export type RecordedPoint = TimedPoint & { segmentIndex: number };
 
-/** Plain JSON of constant size. It is stored with each batch of points. */
+/** Plain JSON whose size does not depend on the track. It is stored with each batch of points. */
 export interface Recording {
   hikeId: string;
   routeId: string | null;
@@ -29,6 +29,7 @@ export interface Recording {
   progress: ProgressState | null;
   offRoute: OffRouteState;
   weather: WeatherState;
+  dismissedAlertIds: string[];
 }
 
 /** A new state and the points that it adds to the track. They are committed together. */
@@ -58,6 +59,7 @@ export function createRecording(hikeId: string, routeId: string | null, time: nu
     progress: null,
     offRoute: ON_ROUTE,
     weather: NO_WEATHER,
+    dismissedAlertIds: [],
   };
 }
 

@@ -7,7 +7,7 @@ import { calculateDistance } from "@/utils/geo/distance";
 import type { LineProjection } from "@/utils/geo/line-index";
 import { estimateDuration } from "@/utils/plan/duration";
 
-import type { IndexedRoute } from "./indexed-route";
+import type { IndexedRoute, RouteTotals } from "./indexed-route";
 
 /** Farther from the route than this, the progress stays as it is. */
 const MATCH_RADIUS_M = 60;
@@ -20,9 +20,7 @@ const MAX_MATCH_COUNT = 16;
 
 interface RouteMatch {
   position: LatLon;
-  /** Index of the next point of the geometry. */
-  pointIndex: number;
-  completedM: number;
+  completed: RouteTotals;
   cost: number;
 }
 
@@ -56,7 +54,8 @@ export function advanceProgress(
   const matches = [...projections.map((projection) => toCandidate(route, projection)), previousMatches[0]]
     .map((candidate) => {
       const pathCosts = previousMatches.map(
-        (previous) => previous.cost + calculateStepCost(candidate.completedM - previous.completedM, walkedM),
+        (previous) =>
+          previous.cost + calculateStepCost(candidate.completed.distanceM - previous.completed.distanceM, walkedM),
       );
       const offsetCost = OFFSET_WEIGHT * calculateDistance(position, candidate.position);
       return { ...candidate, cost: Math.min(...pathCosts) + offsetCost };
@@ -67,26 +66,24 @@ export function advanceProgress(
 }
 
 export function readProgress(route: IndexedRoute, state: ProgressState | null): RouteProgress {
-  const { completedM, pointIndex } = state?.matches[0] ?? createStartMatch(route);
+  const { completed } = state?.matches[0] ?? createStartMatch(route);
   const total = route.totals[route.totals.length - 1];
   // A match from before an edit of the route may lie beyond its new end.
-  const completed = route.totals.at(pointIndex) ?? total;
-  const remainingM = Math.max(0, total.distanceM - completedM);
-  const remainingMin = estimateDuration({
-    distanceM: remainingM,
-    ascentM: total.ascentM - completed.ascentM,
-    descentM: total.descentM - completed.descentM,
-  });
+  const remaining = createTotals((key) => Math.max(0, total[key] - completed[key]));
   return {
-    fraction: remainingM === 0 ? 1 : completedM / total.distanceM,
-    completedM,
-    remainingM,
-    remainingTimeS: remainingMin * 60,
+    fraction: remaining.distanceM === 0 ? 1 : completed.distanceM / total.distanceM,
+    completedM: completed.distanceM,
+    remainingM: remaining.distanceM,
+    remainingTimeS: estimateDuration(remaining) * 60,
   };
 }
 
-function createStartMatch({ route }: IndexedRoute): RouteMatch {
-  return { position: route.geometry[0], pointIndex: 0, completedM: 0, cost: 0 };
+function createTotals(getValue: (key: keyof RouteTotals) => number): RouteTotals {
+  return { distanceM: getValue("distanceM"), ascentM: getValue("ascentM"), descentM: getValue("descentM") };
+}
+
+function createStartMatch({ route, totals }: IndexedRoute): RouteMatch {
+  return { position: route.geometry[0], completed: totals[0], cost: 0 };
 }
 
 /** Keeps the closest projection of each pass. */
@@ -100,9 +97,9 @@ function selectLocalMinima(projections: LineProjection[]): LineProjection[] {
 }
 
 function toCandidate({ totals }: IndexedRoute, projection: LineProjection): Omit<RouteMatch, "cost"> {
-  const startM = totals[projection.startIndex].distanceM;
-  const completedM = startM + projection.fraction * (totals[projection.endIndex].distanceM - startM);
-  return { position: projection.position, pointIndex: projection.endIndex, completedM };
+  const [start, end] = [totals[projection.startIndex], totals[projection.endIndex]];
+  const completed = createTotals((key) => start[key] + projection.fraction * (end[key] - start[key]));
+  return { position: projection.position, completed };
 }
 
 function calculateStepCost(advanceM: number, walkedM: number): number {
