@@ -68,7 +68,7 @@ test("photos, a caption and notes survive a restart, and a photo's time places i
 
   await expect(page.getByRole("textbox", { name: "Notes" })).toHaveValue("Saw a marmot");
   await expect(getButton(page, "Photo 2 of 2 Last light")).toBeVisible();
-  await expect.poll(() => listRenderedFeatures(page, "photos")).toHaveLength(1);
+  await expect.poll(() => listRenderedFeatures(page, "photo-markers")).toHaveLength(1);
 });
 
 test("deleting the only hike empties the Archive and the summit log", async ({ page }) => {

@@ -20,7 +20,6 @@ export function ArchiveTotalsPanel({ totals }: Props): ReactElement {
           { label: t("archive.hikes"), measure: formatter.formatCount(totals.hikeCount) },
           { label: t("common.stats.distance"), measure: formatter.formatDistance(totals.distanceM) },
           { label: t("common.stats.ascent"), measure: formatter.formatElevation(totals.ascentM) },
-          { label: t("archive.moving"), measure: formatter.formatDuration(totals.movingTimeS) },
         ]}
       />
     </Panel>

@@ -1,7 +1,6 @@
-import { useMemo, useState, type ReactElement } from "react";
+import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ElevationProfile } from "@/components/display/elevation-profile/elevation-profile";
 import { AutosavedTextField } from "@/components/form/autosaved-text-field";
 import { Panel } from "@/components/layout/panel";
 import { ScrollContent } from "@/components/layout/scroll-content";
@@ -11,16 +10,16 @@ import { ZoneWarnings } from "@/components/zones/zone-warnings";
 import { updateHike } from "@/db/hike-repository";
 import { useZoneCheck } from "@/hooks/map-data/useZoneCheck";
 import type { HikeDetails } from "@/services/hike/hike-details";
-import type { LatLon, Track } from "@/types/geo";
+import type { Track } from "@/types/geo";
 import { createTrackOverlay } from "@/utils/map-style/line-overlays";
 import { locatePhotos } from "@/utils/photo/position";
 
 import { HikeActions } from "./hike-actions";
 import { HikeCollectionsPanel } from "./hike-collections-panel";
-import { HikeMap } from "./hike-map";
 import { HikeOverviewPanel } from "./hike-overview-panel";
 import { HikePhotosPanel } from "./hike-photos-panel";
 import { HikeSummitsPanel } from "./hike-summits-panel";
+import { HikeTrackViews } from "./hike-track-views";
 
 interface Props {
   details: HikeDetails;
@@ -31,14 +30,9 @@ interface Props {
 export function HikeContent({ details, track, isReview }: Props): ReactElement {
   const { t } = useTranslation();
   const { hike, hasTrack, ascents, collections } = details;
-  const [scrubbedPosition, setScrubbedPosition] = useState<LatLon | null>(null);
   const zoneCheck = useZoneCheck(track, hike.localDate);
   const trackOverlay = useMemo(() => createTrackOverlay(track), [track]);
   const photos = useMemo(() => locatePhotos(details.photos, track), [details.photos, track]);
-  const climbedSummits = useMemo(
-    () => ascents.filter((ascent) => ascent.confirmed && !ascent.deleted).map((ascent) => ascent.summit),
-    [ascents],
-  );
   const newSummits = ascents.filter((ascent) => ascent.isFirst).map((ascent) => ascent.summit);
 
   return (
@@ -46,17 +40,9 @@ export function HikeContent({ details, track, isReview }: Props): ReactElement {
       {isReview && newSummits.length > 0 && <SummitCelebration summits={newSummits} />}
       {isReview && newSummits.length === 0 && <Notice tone="success" title={t("hike.savedToArchive")} />}
       {!hasTrack && <Notice tone="info" icon="cloud-download-outline" message={t("hike.trackMissing")} />}
-      <HikeMap
-        track={track}
-        trackOverlay={trackOverlay}
-        date={hike.localDate}
-        photos={photos}
-        scrubbedPosition={scrubbedPosition}
-      />
-      <HikeOverviewPanel hike={hike} />
-      <Panel title={t("common.profile.title")}>
-        <ElevationProfile lines={track} summits={climbedSummits} onScrub={setScrubbedPosition} />
-      </Panel>
+      <HikeTrackViews track={track} trackOverlay={trackOverlay} date={hike.localDate} photos={photos} ascents={ascents}>
+        <HikeOverviewPanel hike={hike} />
+      </HikeTrackViews>
       <ZoneWarnings check={zoneCheck} subject="hike" />
       <HikeSummitsPanel details={details} />
       <HikePhotosPanel hikeId={hike.id} photos={photos} trackOverlay={trackOverlay} />

@@ -7,10 +7,10 @@ import type { MapOverlay } from "@/types/map";
 import type { IsoDate } from "@/types/records";
 import { fitPoints } from "@/utils/geo/camera";
 import { createDotOverlay } from "@/utils/map-style/dot-overlay";
-import { createPhotoOverlay } from "@/utils/photo/photo-overlay";
+import { createIconOverlay } from "@/utils/map-style/icon-overlay";
 import type { LocatedPhoto } from "@/utils/photo/position";
 
-interface Props {
+export interface HikeMapProps {
   track: Track;
   trackOverlay: MapOverlay;
   date: IsoDate;
@@ -18,7 +18,7 @@ interface Props {
   scrubbedPosition: LatLon | null;
 }
 
-export function HikeMap({ track, trackOverlay, date, photos, scrubbedPosition }: Props): ReactElement {
+export function HikeMap({ track, trackOverlay, date, photos, scrubbedPosition }: HikeMapProps): ReactElement {
   const points = useMemo(() => track.flat(), [track]);
   const camera = useMemo(() => fitPoints(points), [points]);
   const endsOverlay = useMemo(
@@ -29,7 +29,14 @@ export function HikeMap({ track, trackOverlay, date, photos, scrubbedPosition }:
       ]),
     [points],
   );
-  const photoOverlay = useMemo(() => createPhotoOverlay(photos.flatMap((photo) => photo.position ?? [])), [photos]);
+  const photoOverlay = useMemo(
+    () =>
+      createIconOverlay(
+        "photo",
+        photos.flatMap((photo) => photo.position ?? []),
+      ),
+    [photos],
+  );
   const scrubOverlay = useMemo(
     () => createDotOverlay("scrub", scrubbedPosition ? [{ ...scrubbedPosition, color: OVERLAY_COLORS.position }] : []),
     [scrubbedPosition],

@@ -23,7 +23,10 @@ export function HikeScreen({ navigation, route }: ScreenProps<"HikeDetail" | "Hi
     <Screen
       title={t(isReview ? "hike.reviewTitle" : "hike.detailTitle")}
       onBack={navigation.goBack}
-      footer={isReview && <Button label={t("common.actions.done")} icon="check" onPress={navigation.goBack} />}
+      footer={
+        isReview &&
+        detailsQuery.data && <Button label={t("common.actions.done")} icon="check" onPress={navigation.goBack} />
+      }
     >
       <QueryContent query={detailsQuery} skeleton={<DetailSkeleton />}>
         {(details) =>

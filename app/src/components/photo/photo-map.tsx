@@ -4,7 +4,7 @@ import { ExpandedMap } from "@/components/map/expanded-map";
 import { MAP_ZOOM } from "@/constants/map";
 import type { LatLon } from "@/types/geo";
 import type { MapOverlay } from "@/types/map";
-import { createPhotoOverlay } from "@/utils/photo/photo-overlay";
+import { createIconOverlay } from "@/utils/map-style/icon-overlay";
 
 interface Props {
   position: LatLon;
@@ -14,7 +14,7 @@ interface Props {
 
 /** Shows where one photo was taken. */
 export function PhotoMap({ position, trackOverlay, onClose }: Props): ReactElement {
-  const photoOverlay = useMemo(() => createPhotoOverlay([position]), [position]);
+  const photoOverlay = useMemo(() => createIconOverlay("photo", [position]), [position]);
   return (
     <ExpandedMap
       initialCamera={{ center: position, zoom: MAP_ZOOM.position }}

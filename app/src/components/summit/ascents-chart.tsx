@@ -13,6 +13,9 @@ interface Props {
   yearCounts: YearCount[];
 }
 
+/** With more years than this, the labels leave out the century. */
+const MAX_FULL_LABEL_COUNT = 8;
+
 /** One bar a year, with the best year highlighted. Years that do not fit scroll, starting at the latest. */
 export function AscentsChart({ yearCounts }: Props): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +27,6 @@ export function AscentsChart({ yearCounts }: Props): ReactElement {
     <ScrollView
       ref={scrollRef}
       horizontal
-      showsHorizontalScrollIndicator={false}
       onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
       contentContainerStyle={styles.chart}
     >
@@ -49,7 +51,9 @@ export function AscentsChart({ yearCounts }: Props): ReactElement {
             ]}
           />
           <View style={[styles.axis, { borderColor: colors.outlineVariant }]}>
-            <Text variant="caption">{year}</Text>
+            <Text variant="caption">
+              {yearCounts.length > MAX_FULL_LABEL_COUNT ? `’${String(year).slice(-2)}` : year}
+            </Text>
           </View>
         </View>
       ))}
@@ -59,8 +63,14 @@ export function AscentsChart({ yearCounts }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   chart: { flexGrow: 1, alignItems: "flex-end" },
-  column: { flexGrow: 1, alignItems: "center" },
-  bar: { width: SPACING.xl, marginTop: SPACING.xs, borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
+  column: { flexGrow: 1, minWidth: SPACING.xl, alignItems: "center" },
+  bar: {
+    width: "70%",
+    maxWidth: SIZE.iconTile,
+    marginTop: SPACING.xs,
+    borderTopLeftRadius: RADIUS,
+    borderTopRightRadius: RADIUS,
+  },
   axis: {
     alignSelf: "stretch",
     alignItems: "center",

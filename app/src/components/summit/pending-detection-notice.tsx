@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Notice } from "@/components/status/notice";
+import { useIsOnline } from "@/hooks/connection/useIsOnline";
 import { useRecordMutation } from "@/hooks/records/useRecordMutation";
 import { checkConnection } from "@/services/connection/connection-state";
 import { deferredHikeIdsAtom, retryDeferredHikes } from "@/services/summit/pending-detection";
@@ -14,6 +15,7 @@ interface Props {
 
 export function PendingDetectionNotice({ hikeIds }: Props): ReactElement {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const deferredIds = useAtomValue(deferredHikeIdsAtom);
   const retry = useRecordMutation((context) => checkConnection(context).then(() => retryDeferredHikes(context)));
   const count = hikeIds.length;
@@ -26,7 +28,7 @@ export function PendingDetectionNotice({ hikeIds }: Props): ReactElement {
       tone="info"
       icon="cloud-clock-outline"
       title={t("summit.pending.title", { count })}
-      message={t("summit.pending.message")}
+      message={t(isOnline ? "summit.pending.unavailable" : "summit.pending.offline")}
       action={{ label: t("common.actions.retry"), onPress: retry.mutate }}
     />
   );

@@ -10,13 +10,12 @@ import { Panel } from "@/components/layout/panel";
 import { ScrollContent } from "@/components/layout/scroll-content";
 import { MapHeader } from "@/components/map/map-header";
 import { PhotoGrid } from "@/components/photo/photo-grid";
-import { OVERLAY_COLORS } from "@/constants/colors";
 import { updateSummitNote } from "@/db/summit-repository";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { useFormatter } from "@/hooks/settings/useFormatter";
 import type { SummitDetails } from "@/services/summit/summit-log";
 import { listPreviewLines } from "@/utils/hike/preview-lines";
-import { createDotOverlay } from "@/utils/map-style/dot-overlay";
+import { createIconOverlay } from "@/utils/map-style/icon-overlay";
 import { createTrackOverlay } from "@/utils/map-style/line-overlays";
 import { locatePhotos } from "@/utils/photo/position";
 
@@ -34,10 +33,8 @@ export function SummitContent({ details: { summit, ascents, photos } }: Props): 
   const navigation = useAppNavigation();
   const { lat, lon, name } = summit;
   const trackOverlay = useMemo(() => createTrackOverlay(listPreviewLines(ascents.map(({ hike }) => hike))), [ascents]);
-  const summitOverlay = useMemo(
-    () => createDotOverlay("summit", [{ lat, lon, color: OVERLAY_COLORS.summit }]),
-    [lat, lon],
-  );
+  // Marks the summit even when the POI layer is off or not cached.
+  const summitOverlay = useMemo(() => createIconOverlay("climbed_peak", [{ lat, lon }]), [lat, lon]);
   const lastDate = ascents.at(0)?.hike.localDate;
 
   return (

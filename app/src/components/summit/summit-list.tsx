@@ -12,6 +12,7 @@ import type { SummitLog } from "@/services/summit/summit-log";
 import { searchSummits, sortSummits, SUMMIT_ORDERS, type SummitOrder } from "@/utils/summit/summit-log";
 
 import { AscentsChart } from "./ascents-chart";
+import { SummitLogNotices } from "./summit-log-notices";
 import { SummitRow } from "./summit-row";
 import { SummitTotalsPanel } from "./summit-totals-panel";
 
@@ -20,8 +21,9 @@ interface Props {
   log: SummitLog;
 }
 
-export function SummitList({ log: { summits, ascentsByYear } }: Props): ReactElement {
+export function SummitList({ log }: Props): ReactElement {
   const { t, i18n } = useTranslation();
+  const { summits, ascentsByYear } = log;
   const [order, setOrder] = useState<SummitOrder>("latest");
   const [searchText, setSearchText] = useState("");
   const sortedSummits = useMemo(() => sortSummits(summits, order, i18n.language), [summits, order, i18n.language]);
@@ -36,10 +38,16 @@ export function SummitList({ log: { summits, ascentsByYear } }: Props): ReactEle
       contentContainerStyle={SCREEN_PADDING}
       ListHeaderComponent={
         <View style={styles.header}>
-          <SummitTotalsPanel summits={summits} />
-          <Panel title={t("summit.ascentsPerYear")}>
-            <AscentsChart yearCounts={ascentsByYear} />
-          </Panel>
+          {/* A search hides the totals, so that its results are above the keyboard. */}
+          {searchText === "" && (
+            <>
+              <SummitLogNotices log={log} />
+              <SummitTotalsPanel summits={summits} />
+              <Panel title={t("summit.ascentsPerYear")}>
+                <AscentsChart yearCounts={ascentsByYear} />
+              </Panel>
+            </>
+          )}
           <View style={styles.controls}>
             <SearchField label={t("summit.search")} value={searchText} onChangeText={setSearchText} />
             <ChipRow

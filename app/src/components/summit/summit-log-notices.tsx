@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
 import { Notice } from "@/components/status/notice";
-import { SPACING } from "@/constants/dimensions";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import type { SummitLog } from "@/services/summit/summit-log";
 
@@ -14,12 +12,11 @@ interface Props {
 }
 
 /** Says why the summit log may be incomplete. */
-export function SummitLogNotices({ log: { uncheckedHikeIds, suggestionHikeIds } }: Props): ReactElement | null {
+export function SummitLogNotices({ log: { uncheckedHikeIds, suggestionHikeIds } }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  if (uncheckedHikeIds.length === 0 && suggestionHikeIds.length === 0) return null;
   return (
-    <View style={styles.notices}>
+    <>
       {uncheckedHikeIds.length > 0 && <PendingDetectionNotice hikeIds={uncheckedHikeIds} />}
       {suggestionHikeIds.length > 0 && (
         <Notice
@@ -32,10 +29,6 @@ export function SummitLogNotices({ log: { uncheckedHikeIds, suggestionHikeIds } 
           }}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  notices: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
-});

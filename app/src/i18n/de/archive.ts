@@ -4,7 +4,6 @@ export const archive: typeof en = {
   hikes: "Touren",
   hikeCount_one: "{{count}} Tour",
   hikeCount_other: "{{count}} Touren",
-  moving: "Gehzeit",
   search: "Name, Notiz oder Gipfel suchen",
   year: "Jahr",
   allYears: "Alle Jahre",

@@ -27,9 +27,10 @@ export const summit: typeof en = {
   pending: {
     running_one: "Gipfel werden gesucht …",
     running_other: "Gipfel auf {{count}} Touren werden gesucht …",
-    title_one: "Gipfel noch nicht geprüft",
-    title_other: "Gipfel von {{count}} Touren noch nicht geprüft",
-    message: "Die Gipfel der Gegend ließen sich nicht laden. Die Prüfung folgt, sobald du wieder online bist.",
+    title_one: "Gipfelsuche steht aus",
+    title_other: "Gipfelsuche für {{count}} Touren steht aus",
+    offline: "Sie folgt, sobald du online bist.",
+    unavailable: "Noch fehlen Gipfeldaten.",
   },
   suggestion: {
     question: "Warst du ganz oben?",

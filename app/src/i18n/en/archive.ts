@@ -2,7 +2,6 @@ export const archive = {
   hikes: "Hikes",
   hikeCount_one: "{{count}} hike",
   hikeCount_other: "{{count}} hikes",
-  moving: "Moving",
   search: "Search names, notes and summits",
   year: "Year",
   allYears: "All years",

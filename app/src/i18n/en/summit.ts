@@ -25,9 +25,10 @@ export const summit = {
   pending: {
     running_one: "Looking for summits…",
     running_other: "Looking for summits on {{count}} hikes…",
-    title_one: "Summits not checked yet",
-    title_other: "Summits of {{count}} hikes not checked yet",
-    message: "The peaks of the area could not be loaded. The check runs when you are next online.",
+    title_one: "Summit check pending",
+    title_other: "Summit check pending for {{count}} hikes",
+    offline: "It runs when you are next online.",
+    unavailable: "Some peaks could not be loaded yet.",
   },
   suggestion: {
     question: "Did you reach the top?",

@@ -15,6 +15,9 @@ import { renderScreen } from "@/test/render";
 
 import { HikeScreen } from "../hike-screen";
 
+/** The first render of the content loads lazily required modules. */
+const RENDER_TIMEOUT = { timeout: 30_000 };
+
 let context, db, hike;
 
 beforeEach(async () => {
@@ -29,7 +32,7 @@ function ReviewScreen({ navigation, route }) {
 
 async function renderReview() {
   const result = await renderScreen(context, ReviewScreen, { hikeId: hike.id });
-  await screen.findByText(/No known restrictions|crossed a restricted area/);
+  await screen.findByText(/No known restrictions|crossed a restricted area/, {}, RENDER_TIMEOUT);
   return result;
 }
 
@@ -69,7 +72,7 @@ describe("notes", () => {
 
     await renderReview();
 
-    await waitFor(() => expect(findHike(db, hike.id).notes).toBe("Saw an ibex"), { timeout: 5000 });
+    await waitFor(() => expect(findHike(db, hike.id).notes).toBe("Saw an ibex"), RENDER_TIMEOUT);
   });
 
   it("follow an edit from another device instead of overwriting it", async () => {
