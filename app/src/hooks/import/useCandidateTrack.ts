@@ -2,8 +2,8 @@ import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { queryKeys } from "@/constants/query-keys";
 import { useServiceContext } from "@/hooks/app/useServiceContext";
-import { loadCandidateTrack } from "@/services/import/candidates";
 import type { ImportCandidate } from "@/services/import/import-types";
+import { readCachedTracks } from "@/services/import/track-processing";
 import type { Track } from "@/types/geo";
 
 /** The points of `candidate`, which leave memory again with the calling screen. */
@@ -11,7 +11,7 @@ export function useCandidateTrack(candidate: ImportCandidate): UseQueryResult<Tr
   const context = useServiceContext();
   return useQuery({
     queryKey: queryKeys.candidateTrack(candidate.id),
-    queryFn: () => loadCandidateTrack(context, candidate.trackPaths),
+    queryFn: () => readCachedTracks(context, candidate.trackPaths),
     staleTime: Infinity,
     gcTime: 0,
   });

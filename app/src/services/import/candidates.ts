@@ -1,17 +1,19 @@
 import { MAX_NAME_LENGTH } from "@/constants/limits";
 import { findDuplicateHike } from "@/db/hike-repository";
 import type { ServiceContext } from "@/services/context";
-import type { Track } from "@/types/geo";
-import { createPreviewLine } from "@/utils/geo/preview-line";
 import type { GpxDocument, GpxTrack } from "@/utils/gpx/parse-gpx";
 import { sumRepairs } from "@/utils/gpx/repairs";
 import { createTrackFingerprint } from "@/utils/hike/fingerprint";
 import { readTiming } from "@/utils/hike/timing";
 import { createRandomId } from "@/utils/record/ids";
-import { decodeTrack, encodeTrack } from "@/utils/track/encoding";
-import { calculateStatistics } from "@/utils/track/statistics";
 
 import type { FileResult, ImportCandidate, ImportSource } from "./import-types";
+import {
+  calculateStatisticsInSlices,
+  createThumbnailLine,
+  writeCachedTrack,
+  type StepHandler,
+} from "./track-processing";
 
 const EXTENSION_PATTERN = /(\.(gpx|xml|txt|gz))+$/i;
 
@@ -25,12 +27,12 @@ export interface ImportBatch {
   namesByFingerprint: Map<string, string>;
 }
 
-/** Summarises the tracks of a file and moves their points to the cache. Awaits `onStep` between slow steps. */
+/** Summarises the tracks of a file and moves their points to the cache. */
 export async function createFileResult(
   context: ServiceContext,
   batch: ImportBatch,
   { fileName, tracks, isRouteOnly }: GpxDocument & { fileName: string },
-  onStep: () => Promise<void>,
+  onStep: StepHandler,
 ): Promise<FileResult> {
   const fileTitle = fileName.replace(EXTENSION_PATTERN, "").trim() || fileName;
   const isPlanned = isRouteOnly || batch.source === "community";
@@ -40,10 +42,11 @@ export async function createFileResult(
   for (const [index, name] of numberRepeatedNames(names).entries()) {
     const track = { ...tracks[index], name };
     const trackPath = `${batch.directory}/${createRandomId()}.json`;
-    await context.platform.cache.writeFile(trackPath, encodeTrack(track.segments));
-    await onStep();
-    members.push({ track, candidate: createCandidate(context, batch, track, [trackPath], isPlanned) });
-    await onStep();
+    await writeCachedTrack(context, trackPath, track.segments, onStep);
+    members.push({
+      track,
+      candidate: await createCandidate(context, batch, { ...track, trackPaths: [trackPath], isPlanned }, onStep),
+    });
   }
 
   const candidates = members.map((member) => member.candidate);
@@ -57,23 +60,17 @@ export async function createFileResult(
     distinctMembers.map((member) => member.track),
   );
   const trackPaths = distinctMembers.flatMap((member) => member.candidate.trackPaths);
-  const mergedCandidate = createCandidate(context, batch, mergedTrack, trackPaths, isPlanned);
+  const mergedCandidate = await createCandidate(context, batch, { ...mergedTrack, trackPaths, isPlanned }, onStep);
   // A file that was once saved merged must show as a duplicate, not as new separate tracks.
   return { ...result, mergedCandidate, isMerged: mergedCandidate.duplicate?.origin === "archive" };
 }
 
-export async function loadCandidateTrack({ platform }: ServiceContext, trackPaths: string[]): Promise<Track> {
-  const encodedTracks = await Promise.all(trackPaths.map((path) => platform.cache.readText(path)));
-  return encodedTracks.flatMap(decodeTrack);
-}
-
-function createCandidate(
+async function createCandidate(
   context: ServiceContext,
   batch: ImportBatch,
-  { name, notes, segments, repairs }: GpxTrack,
-  trackPaths: string[],
-  isPlanned: boolean,
-): ImportCandidate {
+  { name, notes, segments, repairs, trackPaths, isPlanned }: GpxTrack & { trackPaths: string[]; isPlanned: boolean },
+  onStep: StepHandler,
+): Promise<ImportCandidate> {
   const timing = readTiming(segments);
   const fingerprint = createTrackFingerprint(segments);
   const duplicate = findDuplicate(context, batch, fingerprint);
@@ -86,8 +83,8 @@ function createCandidate(
     target: timing && !isPlanned ? "hike" : "route",
     localDate: timing?.localDate ?? null,
     startedAt: timing?.startedAt ?? null,
-    statistics: calculateStatistics(segments),
-    previewLine: createPreviewLine(segments),
+    statistics: await calculateStatisticsInSlices(segments, onStep),
+    previewLine: createThumbnailLine(segments),
     fingerprint,
     repairs,
     duplicate,

@@ -3,8 +3,8 @@ import type { ServiceContext } from "@/services/context";
 import { saveImportedRoute } from "@/services/plan/imported-route";
 import type { Track } from "@/types/geo";
 
-import { loadCandidateTrack } from "./candidates";
 import type { ImportCandidate, ImportSource, ImportTarget } from "./import-types";
+import { readCachedTracks } from "./track-processing";
 
 export interface SavedRecord {
   target: ImportTarget;
@@ -17,7 +17,7 @@ export async function saveCandidates(
   candidates: ImportCandidate[],
   source: ImportSource,
 ): Promise<SavedRecord[]> {
-  const tracks = await Promise.all(candidates.map((candidate) => loadCandidateTrack(context, candidate.trackPaths)));
+  const tracks = await Promise.all(candidates.map((candidate) => readCachedTracks(context, candidate.trackPaths)));
   return context.db.transaction((db) =>
     candidates.map((candidate, index) => saveCandidate({ ...context, db }, candidate, tracks[index], source)),
   );
