@@ -8,10 +8,10 @@ import {
   createTrack,
   importHikes,
   openImportPreview,
-  pickFiles,
   receiveSharedFile,
   removeTimes,
 } from "../support/gpx";
+import { addPhotos } from "../support/photos";
 import { PLACES } from "../support/places";
 
 const SUMMIT_HIKE = { name: "Marmot morning", track: createTrack([PLACES.village, PLACES.easyPeak]) };
@@ -60,10 +60,7 @@ test("acceptance check 10: the export of a hike with photos re-imports with an i
 }) => {
   await importHikes(page, [SUMMIT_HIKE]);
   await pressButton(page, /^Marmot morning/);
-  await pressButton(page, "Add photos");
-  const photo = { name: "view.png", mimeType: "image/png", buffer: await page.screenshot() };
-  await pickFiles(page, /^Choose from library/, [photo]);
-  await expect(getButton(page, /^Photo 1/).first()).toBeVisible();
+  await addPhotos(page, [{ seed: 1 }, { seed: 2 }]);
   const exportedFile = await receiveSharedFile(page, "Export GPX");
   await pressButton(page, "Back");
 

@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import { Chip } from "@/components/form/chip";
-import { SPACING } from "@/constants/dimensions";
+import { ChipRow } from "@/components/form/chip-row";
 import { useFormatter } from "@/hooks/settings/useFormatter";
 
 import { BATCH_FILTERS, filterBatchItems, type BatchFilter, type BatchItem } from "./batch-items";
@@ -18,24 +16,11 @@ interface Props {
 export function BatchFilterChips({ items, value, onChange }: Props): ReactElement | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const choices = BATCH_FILTERS.map((filter) => ({ filter, count: filterBatchItems(items, filter).length })).filter(
-    ({ count }) => count > 0,
-  );
-  if (choices.length === 1) return null;
-  return (
-    <View role="radiogroup" aria-label={t("gpx.batch.filter.label")} style={styles.chips}>
-      {choices.map(({ filter, count }) => (
-        <Chip
-          key={filter}
-          label={t(`gpx.batch.filter.${filter}`, { count, number: formatter.formatNumber(count) })}
-          isSelected={filter === value}
-          onPress={() => onChange(filter)}
-        />
-      ))}
-    </View>
-  );
+  const options = BATCH_FILTERS.flatMap((filter) => {
+    const count = filterBatchItems(items, filter).length;
+    const label = t(`gpx.batch.filter.${filter}`, { count, number: formatter.formatNumber(count) });
+    return count > 0 ? { value: filter, label } : [];
+  });
+  if (options.length === 1) return null;
+  return <ChipRow label={t("gpx.batch.filter.label")} options={options} value={value} onChange={onChange} />;
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.xs },
-});

@@ -2,16 +2,14 @@ import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ElevationProfile } from "@/components/display/elevation-profile/elevation-profile";
+import { HikeMap } from "@/components/hike/hike-map";
 import { HikeStatistics } from "@/components/hike/hike-statistics";
 import { Panel } from "@/components/layout/panel";
 import { ScrollContent } from "@/components/layout/scroll-content";
-import { MapHeader } from "@/components/map/map-header";
-import { OVERLAY_COLORS } from "@/constants/colors";
 import { useCandidateSummits } from "@/hooks/import/useCandidateSummits";
 import type { ImportCandidate, ImportTarget } from "@/services/import/import-types";
 import type { LatLon, Track } from "@/types/geo";
-import { fitPoints } from "@/utils/geo/camera";
-import { createDotOverlay } from "@/utils/map-style/dot-overlay";
+import { getToday } from "@/utils/date/local-date";
 import { createTrackOverlay } from "@/utils/map-style/line-overlays";
 
 import { CandidateNotices } from "./candidate-notices";
@@ -25,28 +23,31 @@ interface Props {
   children: ReactNode;
 }
 
+const NO_PHOTOS: never[] = [];
+
 export function CandidateDetails({ candidate, track, target, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const [scrubPosition, setScrubPosition] = useState<LatLon | null>(null);
+  const [scrubbedPosition, setScrubbedPosition] = useState<LatLon | null>(null);
   const summits = useCandidateSummits(candidate.id, track);
   const peaks = useMemo(() => summits?.items.filter((summit) => summit.confirmed).map(({ peak }) => peak), [summits]);
-  const camera = useMemo(() => fitPoints(track.flat()), [track]);
   const trackOverlay = useMemo(() => createTrackOverlay(track), [track]);
-  const dotOverlay = useMemo(() => {
-    const scrubDots = scrubPosition ? [{ ...scrubPosition, color: OVERLAY_COLORS.position }] : [];
-    return createDotOverlay("import", [{ ...track[0][0], color: OVERLAY_COLORS.start }, ...scrubDots]);
-  }, [track, scrubPosition]);
   return (
     <ScrollContent>
       <CandidateNotices candidate={candidate} track={track} target={target} />
-      <MapHeader initialCamera={camera} lineOverlays={[trackOverlay]} markerOverlays={[dotOverlay]} />
+      <HikeMap
+        track={track}
+        trackOverlay={trackOverlay}
+        date={getToday()}
+        photos={NO_PHOTOS}
+        scrubbedPosition={scrubbedPosition}
+      />
       {children}
       <Panel>
         <HikeStatistics statistics={candidate.statistics} />
       </Panel>
       <CandidateSummits summits={summits} />
       <Panel title={t("common.profile.title")}>
-        <ElevationProfile lines={track} summits={peaks} onScrub={setScrubPosition} />
+        <ElevationProfile lines={track} summits={peaks} onScrub={setScrubbedPosition} />
       </Panel>
     </ScrollContent>
   );

@@ -3,11 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Badge } from "@/components/display/badge";
-import { Icon } from "@/components/display/icon";
 import { LineThumbnail } from "@/components/display/line-thumbnail";
 import { Text } from "@/components/display/text";
+import { ThumbnailCard } from "@/components/display/thumbnail-card";
+import { CheckMark } from "@/components/form/check-mark";
 import { Touchable } from "@/components/form/touchable";
-import { SIZE, SPACING } from "@/constants/dimensions";
+import { SIZE } from "@/constants/dimensions";
 import { useFormatter } from "@/hooks/settings/useFormatter";
 import type { ImportCandidate } from "@/services/import/import-types";
 import { listRepairs } from "@/utils/gpx/repairs";
@@ -23,26 +24,23 @@ export function CandidateRow({ candidate, onOpen, onSelect }: Props): ReactEleme
   const formatter = useFormatter();
   const { name, localDate, statistics, target, duplicate, isSelected } = candidate;
   const isRepaired = listRepairs(candidate.repairs).length > 0;
-  const facts = [
-    localDate ? formatter.formatDate(localDate) : t("gpx.batch.noDate"),
-    formatter.formatDistance(statistics.distanceM).text,
-  ];
   return (
     <View style={styles.row}>
-      <Touchable onPress={onOpen} style={styles.content}>
-        <LineThumbnail line={candidate.previewLine} kind={target === "route" ? "route" : "track"} size={SIZE.row} />
-        <View style={styles.texts}>
-          <Text variant="bodyStrong" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="secondary">{facts.join(" · ")}</Text>
-          <View style={styles.badges}>
-            {duplicate && <Badge tone="warning" label={t("gpx.duplicate.badge")} />}
-            {target === "route" && <Badge tone="info" label={t("gpx.target.route")} />}
-            {isRepaired && <Badge label={t("gpx.repairs.badge")} />}
-          </View>
-        </View>
-      </Touchable>
+      <View style={styles.card}>
+        <ThumbnailCard
+          thumbnail={
+            <LineThumbnail line={candidate.previewLine} kind={target === "route" ? "route" : "track"} size={SIZE.row} />
+          }
+          title={name}
+          figures={{ ...statistics, durationS: statistics.movingTimeS }}
+          onPress={onOpen}
+        >
+          <Text variant="secondary">{localDate ? formatter.formatDate(localDate) : t("gpx.batch.noDate")}</Text>
+          {duplicate && <Badge tone="warning" label={t("gpx.duplicate.badge")} />}
+          {target === "route" && <Badge tone="info" label={t("gpx.target.route")} />}
+          {isRepaired && <Badge label={t("gpx.repairs.badge")} />}
+        </ThumbnailCard>
+      </View>
       <Touchable
         role="checkbox"
         aria-label={t("gpx.batch.select", { name })}
@@ -50,7 +48,7 @@ export function CandidateRow({ candidate, onOpen, onSelect }: Props): ReactEleme
         onPress={() => onSelect(!isSelected)}
         style={styles.checkbox}
       >
-        {isSelected ? <Icon name="checkbox-marked" color="primary" /> : <Icon name="checkbox-blank-outline" />}
+        <CheckMark isChecked={isSelected} />
       </Touchable>
     </View>
   );
@@ -58,8 +56,6 @@ export function CandidateRow({ candidate, onOpen, onSelect }: Props): ReactEleme
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
-  content: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACING.md, padding: SPACING.sm },
-  texts: { flex: 1 },
-  badges: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs, paddingTop: SPACING.xs },
+  card: { flex: 1 },
   checkbox: { width: SIZE.touchTarget, alignItems: "center", justifyContent: "center" },
 });

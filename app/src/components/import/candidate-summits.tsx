@@ -30,7 +30,7 @@ export function CandidateSummits({ summits }: Props): ReactElement {
               key={peak.osmId}
               icon="image-filter-hdr"
               tone={confirmed ? "highlight" : "neutral"}
-              title={peak.name ?? t("gpx.summits.unnamed")}
+              title={peak.name ?? t("summit.unnamed")}
               description={formatter.formatElevation(peak.eleM).text}
               trailing={!confirmed && <Badge label={t("gpx.summits.suggested")} />}
             />

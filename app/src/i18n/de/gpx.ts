@@ -37,7 +37,6 @@ export const gpx: typeof en = {
     searching: "Gipfel werden gesucht …",
     none: "Dieser Track erreicht keinen bekannten Gipfel.",
     unchecked: "Gipfel noch nicht geprüft. Bei einer gespeicherten Tour werden sie gesucht, sobald du online bist.",
-    unnamed: "Namenloser Gipfel",
     suggested: "Zu bestätigen",
   },
   duplicate: {

@@ -32,7 +32,6 @@ export const gpx = {
     searching: "Looking for summits…",
     none: "This track reaches no known summit.",
     unchecked: "Summits not checked yet. For a saved hike they are found when you are next online.",
-    unnamed: "Unnamed peak",
     suggested: "To confirm",
   },
   duplicate: {
