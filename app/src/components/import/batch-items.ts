@@ -6,7 +6,7 @@ export const BATCH_FILTERS = ["all", "duplicates", "undated", "failed"] as const
 export type BatchFilter = (typeof BATCH_FILTERS)[number];
 
 export type BatchItem =
-  | { type: "candidate"; key: string; candidate: ImportCandidate }
+  | { type: "candidate"; key: string; candidate: ImportCandidate; isLastOfFile: boolean }
   | { type: "merge"; key: string; result: FileResult }
   | { type: "failure"; key: string; fileName: string; errorCode: ImportErrorCode };
 
@@ -22,10 +22,11 @@ export function createBatchItems(results: FileResult[]): BatchItem[] {
   return results.flatMap((result): BatchItem[] => {
     const { id, name, errorCode, mergedCandidate } = result;
     if (errorCode) return [{ type: "failure", key: id, fileName: name, errorCode }];
-    const items = listFileCandidates(result).map((candidate): BatchItem => ({
+    const items = listFileCandidates(result).map((candidate, index, candidates): BatchItem => ({
       type: "candidate",
       key: candidate.id,
       candidate,
+      isLastOfFile: index === candidates.length - 1,
     }));
     return mergedCandidate ? [{ type: "merge", key: id, result }, ...items] : items;
   });

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { SwitchRow } from "@/components/form/switch-row";
 import { ListRow } from "@/components/layout/list-row";
-import { RADIUS, SPACING } from "@/constants/dimensions";
+import { RADIUS, SIZE, SPACING } from "@/constants/dimensions";
 import { useAppTheme } from "@/hooks/app/useAppTheme";
 import type { EditResults } from "@/hooks/import/useImportSession";
 import { editCandidate, setMerged } from "@/services/import/file-results";
@@ -21,8 +21,16 @@ interface Props {
 export function BatchRow({ item, onEdit, onOpenCandidate }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors } = useAppTheme();
+  const isJoinedToNext = item.type === "merge" || (item.type === "candidate" && !item.isLastOfFile);
   return (
-    <View style={[styles.card, item.type !== "candidate" && styles.padded, { backgroundColor: colors.surface }]}>
+    <View
+      style={[
+        styles.card,
+        item.type !== "candidate" && styles.padded,
+        isJoinedToNext && styles.joined,
+        { backgroundColor: colors.surface },
+      ]}
+    >
       {item.type === "candidate" && (
         <CandidateRow
           candidate={item.candidate}
@@ -53,5 +61,7 @@ export function BatchRow({ item, onEdit, onOpenCandidate }: Props): ReactElement
 
 const styles = StyleSheet.create({
   card: { marginBottom: SPACING.sm, borderRadius: RADIUS },
+  // The rows of one file form one block.
+  joined: { marginBottom: SIZE.border },
   padded: { paddingHorizontal: SPACING.md },
 });

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { Button } from "@/components/form/button";
 import { DateRow } from "@/components/form/date-row";
 import { ListRow } from "@/components/layout/list-row";
-import { RowGroup } from "@/components/layout/row-group";
 import type { IsoDate } from "@/types/records";
 import { getToday } from "@/utils/date/local-date";
 import { EARLIEST_DATE } from "@/utils/gpx/point-values";
@@ -20,25 +19,21 @@ export function CandidateDateRow({ value, hasError, onChange }: Props): ReactEle
   const { t } = useTranslation();
   const title = t("gpx.preview.date");
   const today = getToday();
-  return (
-    <RowGroup>
-      {value === null ? (
-        <ListRow
-          icon="calendar-question-outline"
-          tone={hasError ? "danger" : "warning"}
-          title={title}
-          description={t("gpx.preview.dateMissing")}
-          trailing={<Button variant="tonal" label={t("gpx.preview.setDate")} onPress={() => onChange(today)} />}
-        />
-      ) : (
-        <DateRow
-          title={title}
-          value={value}
-          minimumDate={EARLIEST_DATE}
-          maximumDate={value > today ? value : today}
-          onChange={onChange}
-        />
-      )}
-    </RowGroup>
+  return value === null ? (
+    <ListRow
+      icon="calendar-question-outline"
+      tone={hasError ? "danger" : "warning"}
+      title={title}
+      description={t("gpx.preview.dateMissing")}
+      trailing={<Button variant="tonal" label={t("gpx.preview.setDate")} onPress={() => onChange(today)} />}
+    />
+  ) : (
+    <DateRow
+      title={title}
+      value={value}
+      minimumDate={EARLIEST_DATE}
+      maximumDate={value > today ? value : today}
+      onChange={onChange}
+    />
   );
 }

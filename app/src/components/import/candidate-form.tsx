@@ -7,8 +7,10 @@ import { z } from "zod";
 
 import { Text } from "@/components/display/text";
 import { Button } from "@/components/form/button";
+import { DateRow } from "@/components/form/date-row";
 import { FormTextField } from "@/components/form/form-text-field";
 import { Panel } from "@/components/layout/panel";
+import { RowGroup } from "@/components/layout/row-group";
 import { Screen } from "@/components/layout/screen";
 import { DetailSkeleton } from "@/components/status/detail-skeleton";
 import { QueryContent } from "@/components/status/query-content";
@@ -37,10 +39,16 @@ export function CandidateForm({ title, candidate, getSubmitLabel, isSubmitting, 
   const trackQuery = useCandidateTrack(candidate);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(createChoicesSchema(t)),
-    defaultValues: { name: candidate.name, target: candidate.target, localDate: candidate.localDate },
+    defaultValues: {
+      name: candidate.name,
+      target: candidate.target,
+      localDate: candidate.localDate,
+      plannedDate: candidate.plannedDate,
+    },
   });
   const target = useController({ control, name: "target" }).field;
   const date = useController({ control, name: "localDate" });
+  const plannedDate = useController({ control, name: "plannedDate" }).field;
   const dateError = target.value === "hike" ? date.fieldState.error?.message : undefined;
   const markSaved = useLeaveConfirmation(formState.isDirty, {
     title: t("gpx.leave.edits.title"),
@@ -59,7 +67,6 @@ export function CandidateForm({ title, candidate, getSubmitLabel, isSubmitting, 
           {dateError}
         </Text>
       )}
-      <TargetControl value={target.value} onChange={target.onChange} />
       <Button
         label={getSubmitLabel(target.value)}
         isLoading={isSubmitting}
@@ -73,8 +80,15 @@ export function CandidateForm({ title, candidate, getSubmitLabel, isSubmitting, 
         {(track) => (
           <CandidateDetails candidate={candidate} track={track} target={target.value}>
             <Panel>
+              <TargetControl value={target.value} onChange={target.onChange} />
               <FormTextField control={control} name="name" label={t("common.form.name")} enterKeyHint="done" />
-              <CandidateDateRow value={date.field.value} hasError={!!dateError} onChange={date.field.onChange} />
+              <RowGroup>
+                {target.value === "hike" ? (
+                  <CandidateDateRow value={date.field.value} hasError={!!dateError} onChange={date.field.onChange} />
+                ) : (
+                  <DateRow title={t("plan.options.date")} value={plannedDate.value} onChange={plannedDate.onChange} />
+                )}
+              </RowGroup>
             </Panel>
           </CandidateDetails>
         )}
@@ -85,7 +99,12 @@ export function CandidateForm({ title, candidate, getSubmitLabel, isSubmitting, 
 
 function createChoicesSchema(t: TFunction): z.ZodType<CandidateChoices, CandidateChoices> {
   return z
-    .object({ name: createNameSchema(t), target: z.enum(["hike", "route"]), localDate: z.string().nullable() })
+    .object({
+      name: createNameSchema(t),
+      target: z.enum(["hike", "route"]),
+      localDate: z.string().nullable(),
+      plannedDate: z.string(),
+    })
     .refine(({ target, localDate }) => target === "route" || localDate !== null, {
       path: ["localDate"],
       error: t("gpx.preview.dateRequired"),

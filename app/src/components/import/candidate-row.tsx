@@ -12,6 +12,7 @@ import { SIZE } from "@/constants/dimensions";
 import { useFormatter } from "@/hooks/settings/useFormatter";
 import type { ImportCandidate } from "@/services/import/import-types";
 import { listRepairs } from "@/utils/gpx/repairs";
+import { estimateDuration } from "@/utils/plan/duration";
 
 interface Props {
   candidate: ImportCandidate;
@@ -23,6 +24,7 @@ export function CandidateRow({ candidate, onOpen, onSelect }: Props): ReactEleme
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { name, localDate, statistics, target, duplicate, isSelected } = candidate;
+  const durationS = target === "route" ? estimateDuration(statistics) * 60 : statistics.movingTimeS;
   const isRepaired = listRepairs(candidate.repairs).length > 0;
   return (
     <View style={styles.row}>
@@ -32,7 +34,7 @@ export function CandidateRow({ candidate, onOpen, onSelect }: Props): ReactEleme
             <LineThumbnail line={candidate.previewLine} kind={target === "route" ? "route" : "track"} size={SIZE.row} />
           }
           title={name}
-          figures={{ ...statistics, durationS: statistics.movingTimeS }}
+          figures={{ ...statistics, durationS }}
           onPress={onOpen}
         >
           <Text variant="secondary">{localDate ? formatter.formatDate(localDate) : t("gpx.batch.noDate")}</Text>

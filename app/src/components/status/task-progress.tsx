@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -14,9 +15,11 @@ interface Props {
   label: string;
 }
 
-/** A progress bar with its percentage. */
+/** The progress of a task that the user waits for. */
 export function TaskProgress({ fraction, label }: Props): ReactElement {
   const formatter = useFormatter();
+  // A locked screen would suspend the task.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <View style={styles.progress}>
       <ProgressBar fraction={fraction} label={label} />

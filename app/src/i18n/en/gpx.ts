@@ -9,7 +9,7 @@ export const gpx = {
     both: "{{hikes}} and {{routes}}",
   },
   progress: {
-    reading: { title: "Reading your tracks", message: "Nothing is saved until you have seen the preview." },
+    reading: { title: "Reading your tracks", message: "You see a preview before anything is saved." },
     saving: { title: "Saving your tracks", message: "If you cancel, the files saved so far stay saved." },
   },
   target: {

@@ -1,6 +1,7 @@
 import { MAX_NAME_LENGTH } from "@/constants/limits";
 import { findDuplicateHike } from "@/db/hike-repository";
 import type { ServiceContext } from "@/services/context";
+import type { IsoDate } from "@/types/records";
 import type { GpxDocument, GpxTrack } from "@/utils/gpx/parse-gpx";
 import { sumRepairs } from "@/utils/gpx/repairs";
 import { createTrackFingerprint } from "@/utils/hike/fingerprint";
@@ -23,6 +24,7 @@ export interface ImportBatch {
   /** The cache directory of this import. */
   directory: string;
   signal: AbortSignal;
+  today: IsoDate;
   /** The tracks read so far. */
   namesByFingerprint: Map<string, string>;
 }
@@ -82,6 +84,7 @@ async function createCandidate(
     notes,
     target: timing && !isPlanned ? "hike" : "route",
     localDate: timing?.localDate ?? null,
+    plannedDate: batch.today,
     startedAt: timing?.startedAt ?? null,
     statistics: await calculateStatisticsInSlices(segments, onStep),
     previewLine: createThumbnailLine(segments),

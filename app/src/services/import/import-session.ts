@@ -5,6 +5,7 @@ import type { ExternalFile } from "@/platform/external-files";
 import type { ServiceContext } from "@/services/context";
 import { createProgressReporter } from "@/services/gpx/progress";
 import { deleteTemporaryDirectory, getTemporaryDirectory } from "@/services/gpx/temporary-files";
+import { getToday } from "@/utils/date/local-date";
 import { createRandomId } from "@/utils/record/ids";
 
 import { listSelectedCandidates } from "./file-results";
@@ -28,7 +29,13 @@ export function startImport(context: ServiceContext, files: ExternalFile[], sour
   context.store.set(importSessionsAtom, (sessions) => ({ ...sessions, [importId]: session }));
 
   const { signal } = controller;
-  const batch = { source, signal, directory: getTemporaryDirectory(importId), namesByFingerprint: new Map() };
+  const batch = {
+    source,
+    signal,
+    today: getToday(),
+    directory: getTemporaryDirectory(importId),
+    namesByFingerprint: new Map(),
+  };
   const reportProgress = createProgressReporter(signal, (fraction) => updateSession(context, importId, { fraction }));
   readFiles(context, batch, files, reportProgress).then(
     (results) => updateSession(context, importId, { phase: "ready", results }),

@@ -10,11 +10,14 @@ export type ImportTarget = "hike" | "route";
 export type ImportErrorCode =
   GpxErrorCode | Exclude<ZipErrorCode, "notZip"> | "noGpxInZip" | "otherFormat" | "readFailed";
 
-/** What the user can change before saving. A hike needs a `localDate`. */
+/** What the user can change before saving. */
 export interface CandidateChoices {
   name: string;
   target: ImportTarget;
+  /** The date of a hike, which cannot be saved without one. */
   localDate: IsoDate | null;
+  /** The date of a route. */
+  plannedDate: IsoDate;
 }
 
 /** A track that can be saved. Its points stay in the cache, so that a batch of thousands fits in memory. */

@@ -25,11 +25,11 @@ export async function saveCandidates(
 
 function saveCandidate(
   context: ServiceContext,
-  { id, target, name, notes, localDate }: ImportCandidate,
+  { id, target, name, notes, localDate, plannedDate }: ImportCandidate,
   track: Track,
   source: ImportSource,
 ): SavedRecord {
-  if (target === "route") return { target, id: saveImportedRoute(context, { name, segments: track }) };
+  if (target === "route") return { target, id: saveImportedRoute(context, { name, segments: track, plannedDate }) };
   const hike = { id, name, notes, source, track, plannedRouteId: null, localDate: localDate ?? undefined };
   return { target, id: saveCompletedHike(context.db, hike).id };
 }

@@ -3,7 +3,7 @@ import { MAX_NAME_LENGTH } from "@/constants/limits";
 import { saveRoute } from "@/db/route-repository";
 import type { ServiceContext } from "@/services/context";
 import type { LatLonEle } from "@/types/geo";
-import type { PlannedRoute, Unstamped, Waypoint } from "@/types/records";
+import type { IsoDate, PlannedRoute, Unstamped, Waypoint } from "@/types/records";
 import { getToday } from "@/utils/date/local-date";
 import { calculateDistance } from "@/utils/geo/distance";
 import { createPreviewLine } from "@/utils/geo/preview-line";
@@ -20,24 +20,34 @@ export interface ImportedRouteInput {
   name: string;
   /** The segments of a track, with at least one point in all. */
   segments: LatLonEle[][];
+  /** Defaults to today. */
+  plannedDate?: IsoDate;
 }
 
 /**
  * Saves a track as a planned route and returns its id. A route is one continuous line, so a track with long gaps
  * becomes several routes, named "NAME (1/2)" and so on; the id is that of the first.
  */
-export function saveImportedRoute({ db }: ServiceContext, { name, segments }: ImportedRouteInput): string {
+export function saveImportedRoute(
+  { db }: ServiceContext,
+  { name, segments, plannedDate = getToday() }: ImportedRouteInput,
+): string {
   const lines = joinTrackSegments(segments);
   const createdAt = Date.now();
   const routes = lines.map((line, index) => {
     const suffix = lines.length > 1 ? ` (${index + 1}/${lines.length})` : "";
-    return createImportedRoute(name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix, line, createdAt);
+    return createImportedRoute(name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix, line, plannedDate, createdAt);
   });
   db.transaction((transaction) => routes.forEach((route) => saveRoute(transaction, route)));
   return routes[0].id;
 }
 
-function createImportedRoute(name: string, line: LatLonEle[], createdAt: number): Unstamped<PlannedRoute> {
+function createImportedRoute(
+  name: string,
+  line: LatLonEle[],
+  plannedDate: IsoDate,
+  createdAt: number,
+): Unstamped<PlannedRoute> {
   const { distanceM, ascentM, descentM } = calculateStatistics([line]);
   const geometry = simplifyDenseLine(line);
   const endIdx = geometry.length - 1;
@@ -50,7 +60,7 @@ function createImportedRoute(name: string, line: LatLonEle[], createdAt: number)
     name,
     source: "imported",
     isRoundTrip,
-    plannedDate: getToday(),
+    plannedDate,
     maxGrade: DEFAULT_MAX_GRADE,
     waypoints: isRoundTrip ? [start] : [start, end],
     geometry,

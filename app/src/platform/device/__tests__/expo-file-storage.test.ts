@@ -49,3 +49,7 @@ it("ignores the deletion of a missing file", async () => {
 it("lists a missing directory as empty", async () => {
   expect(await storage.listFiles("tiles")).toEqual([]);
 });
+
+it("percent-encodes the characters that Android rejects in a URI", () => {
+  expect(storage.getUri("tiles/Tour [1]|2.gpx")).toBe(`${Paths.document.uri}tiles/Tour%20%5B1%5D%7C2.gpx`);
+});
