@@ -13,12 +13,6 @@ export function useSaveImport(importId: string): () => void {
   const navigation = useAppNavigation();
   const showToast = useToast();
   const summarizeTargets = useTargetSummary();
-  const { mutate } = useRecordMutation(async (context) => {
-    const outcome = await saveImport(context, importId);
-    // Reported here, so that a user who has left the preview still learns what was saved.
-    reportOutcome(outcome);
-    return outcome;
-  });
 
   function reportOutcome({ records, status }: SaveOutcome): void {
     if (records.length > 0) showToast(t(`gpx.saved.${status}`, { summary: summarizeTargets(records) }));
@@ -32,5 +26,11 @@ export function useSaveImport(importId: string): () => void {
     else navigation.replace("RouteDetail", { routeId: records[0].id });
   }
 
+  const { mutate } = useRecordMutation(async (context) => {
+    const outcome = await saveImport(context, importId);
+    // Reported here, so that a user who has left the preview still learns what was saved.
+    reportOutcome(outcome);
+    return outcome;
+  });
   return () => mutate(undefined, { onSuccess: leavePreview });
 }
