@@ -34,7 +34,6 @@ export function BatchSummary({ candidates, onEdit }: Props): ReactElement {
       action={action}
     >
       <StatGrid
-        columnCount={3}
         stats={[
           { label: t("gpx.batch.selected"), measure: formatter.formatCount(selectedStatistics.length) },
           { label: t("common.stats.distance"), measure: formatter.formatDistance(distanceM) },

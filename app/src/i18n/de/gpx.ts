@@ -60,7 +60,7 @@ export const gpx: typeof en = {
   batch: {
     found_one: "{{number}} Track gefunden",
     found_other: "{{number}} Tracks gefunden",
-    selected: "Ausgewählt",
+    selected: "Gewählt",
     selectAll: "Alle wählen",
     selectNone: "Alle abwählen",
     select: "{{name}} importieren",
