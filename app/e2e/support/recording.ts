@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import type { LatLon } from "@/types/geo";
 import type { LocationAccess, LocationPermission } from "@/types/location";
 
 import { getButton, pressButton } from "./app";
@@ -27,6 +28,13 @@ export async function startRecording(page: Page, buttonName: string | RegExp = "
 /** Walks along the bound route, by default to its end. */
 export async function walkRoute(page: Page, distanceM?: number): Promise<void> {
   await page.evaluate((value) => window.previewPlatform.gps.simulator.walkDistance(value), distanceM);
+}
+
+/** Walks straight lines through `places`, without elevations. */
+export async function walkThroughPlaces(page: Page, places: LatLon[]): Promise<void> {
+  const line = places.map(({ lat, lon }) => ({ lat, lon, ele: null }));
+  await page.evaluate((value) => window.previewPlatform.gps.simulator.setLine(value), line);
+  await walkRoute(page);
 }
 
 export async function advanceTime(page: Page, durationS: number): Promise<void> {

@@ -16,6 +16,7 @@ import {
   returnToRoute,
   startRecording,
   walkRoute,
+  walkThroughPlaces,
 } from "../support/recording";
 
 const SAMPLE_INTERVAL_S = 5;
@@ -92,6 +93,15 @@ test("acceptance check 11: a denied location permission is explained and no reco
   expect(await page.evaluate(() => window.previewPlatform.systemSettings.openCount)).toBe(1);
   expect(await page.evaluate(() => window.previewPlatform.location.isTracking)).toBe(false);
   await expect(getButton(page, "Record")).toBeVisible();
+});
+
+test("Hike Review names the zone that a free recording crossed", async ({ page }) => {
+  await startRecording(page);
+  await walkThroughPlaces(page, [PLACES.lakeShore, PLACES.reserve]);
+
+  await finishRecording(page);
+
+  await expect(page.getByRole("alert").filter({ hasText: "This hike crossed" })).toContainText(PLACES.reserve.name);
 });
 
 test("without notifications, a weather alert shows in the recording bar and on the map", async ({ page }) => {

@@ -8,6 +8,21 @@ export function subscribeToForeground(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
+/** Calls `runCheck` now, on each return to the foreground, and every `intervalMs` there. Returns a stop function. */
+export function pollInForeground(runCheck: () => void, intervalMs: number): () => void {
+  function runIfInForeground(): void {
+    if (!isInBackground()) runCheck();
+  }
+
+  runIfInForeground();
+  const timer = setInterval(runIfInForeground, intervalMs);
+  const unsubscribe = subscribeToForeground(runCheck);
+  return () => {
+    clearInterval(timer);
+    unsubscribe();
+  };
+}
+
 export function isInBackground(): boolean {
   return AppState.currentState === "background";
 }

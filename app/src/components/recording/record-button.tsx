@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
   button: {
     alignSelf: "center",
     marginBottom: SPACING.md,
+    paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS_ROUND,
     boxShadow: FLOATING_SHADOW,
   },

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "@/components/status/notice";
 import type { ZoneCheck } from "@/hooks/map-data/useZoneCheck";
 import { useFormatter } from "@/hooks/settings/useFormatter";
+import { joinZoneNames } from "@/utils/zones/names";
 
 import { ZoneSheet } from "./zone-sheet";
 
@@ -27,7 +28,7 @@ export function ZoneWarnings({ check: { zones, freshness, date, retry }, subject
           tone={subject === "route" ? "danger" : "warning"}
           icon="alert-outline"
           title={t(`zones.check.${subject}`, { count: zones.length })}
-          message={zones.map((zone) => zone.name ?? t(`zones.types.${zone.type}`)).join(" · ")}
+          message={joinZoneNames(zones, t)}
           action={{ label: t("common.actions.details"), onPress: () => setIsSheetOpen(true) }}
         />
       )}

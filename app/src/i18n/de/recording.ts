@@ -61,7 +61,7 @@ export const recording = {
   alerts: {
     dismiss: "OK",
     noAccess: "Es wird nichts aufgezeichnet. Dein bisheriger Track ist gesichert.",
-    offRoute: { title: "Route verlassen", message: "Die Route liegt {{distance}} {{direction}} von dir." },
+    offRoute: { title: "Route verlassen", message: "Die Route liegt {{distance}} {{direction}}." },
     noSignal: {
       title: "Kein GPS-Signal seit {{time}}",
       message: "Sobald es zurück ist, geht die Aufzeichnung weiter.",

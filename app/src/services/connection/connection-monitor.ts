@@ -1,6 +1,6 @@
 import { SECOND_MS } from "@/constants/time";
 import type { ServiceContext } from "@/services/context";
-import { isInBackground, subscribeToForeground } from "@/services/foreground";
+import { isInBackground, pollInForeground } from "@/services/foreground";
 
 import { checkConnection } from "./connection-state";
 
@@ -12,13 +12,10 @@ export function startConnectionMonitor(context: ServiceContext): () => void {
     if (!isInBackground()) void checkConnection(context);
   }
 
-  runCheck();
-  const timer = setInterval(runCheck, CHECK_INTERVAL_MS);
+  const stopPolling = pollInForeground(runCheck, CHECK_INTERVAL_MS);
   const unsubscribeNetwork = context.platform.connectivity.subscribe(runCheck);
-  const unsubscribeForeground = subscribeToForeground(runCheck);
   return () => {
-    clearInterval(timer);
+    stopPolling();
     unsubscribeNetwork();
-    unsubscribeForeground();
   };
 }

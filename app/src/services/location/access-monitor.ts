@@ -1,6 +1,6 @@
 import { SECOND_MS } from "@/constants/time";
 import type { ServiceContext } from "@/services/context";
-import { isInBackground, subscribeToForeground } from "@/services/foreground";
+import { pollInForeground } from "@/services/foreground";
 
 import { refreshLocationAccess } from "./location-access";
 
@@ -9,15 +9,5 @@ const CHECK_INTERVAL_MS = 5 * SECOND_MS;
 
 /** Keeps `locationAccessAtom` current while the app is in the foreground. */
 export function startLocationAccessMonitor(context: ServiceContext): () => void {
-  function checkAccess(): void {
-    if (!isInBackground()) void refreshLocationAccess(context);
-  }
-
-  checkAccess();
-  const timer = setInterval(checkAccess, CHECK_INTERVAL_MS);
-  const unsubscribe = subscribeToForeground(checkAccess);
-  return () => {
-    clearInterval(timer);
-    unsubscribe();
-  };
+  return pollInForeground(() => void refreshLocationAccess(context), CHECK_INTERVAL_MS);
 }

@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 
 import type { Formatter } from "@/utils/format/formatter";
+import { joinZoneNames } from "@/utils/zones/names";
 
 import type { RecordingAlert } from "./alerts";
 import type { WeatherWarning } from "./weather";
@@ -44,7 +45,7 @@ export function describeAlert(alert: RecordingAlert, t: TFunction, formatter: Fo
     case "zones":
       return {
         title: t("zones.check.route", { count: alert.zones.length }),
-        message: alert.zones.map((zone) => zone.name ?? t(`zones.types.${zone.type}`)).join(" · "),
+        message: joinZoneNames(alert.zones, t),
       };
     case "zonesCached":
       return {
