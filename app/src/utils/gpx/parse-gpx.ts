@@ -6,6 +6,7 @@ import { GpxError } from "./gpx-error";
 import { decompressGzip, isGzip } from "./gzip";
 import { parseElevation, parseNumber, parseTime } from "./point-values";
 import { countRepair, MAX_STEP_M, type RepairCounts } from "./repairs";
+import { findTimeOutliers } from "./time-outliers";
 import { CONTINUATION_ATTRIBUTE, readXmlChunks } from "./xml-chunks";
 import { listElements, readText, type XmlElement } from "./xml-nodes";
 
@@ -143,6 +144,7 @@ function completeDocument(draft: DocumentDraft): GpxDocument {
     if (hasDroppedPoints) throw new GpxError("noValidPoints");
     throw new GpxError(draft.hasWaypoints ? "waypointsOnly" : "noTrack");
   }
+  usableTracks.forEach(ignoreTimeOutliers);
   const tracks = usableTracks.map(({ name, notes, segments, repairs }) => ({
     name: name || draft.name,
     notes: notes || draft.notes,
@@ -150,6 +152,13 @@ function completeDocument(draft: DocumentDraft): GpxDocument {
     repairs,
   }));
   return { tracks, isRouteOnly };
+}
+
+function ignoreTimeOutliers({ segments, repairs }: GpxTrack): void {
+  for (const point of segments.flatMap(findTimeOutliers)) {
+    point.t = null;
+    countRepair(repairs, "ignoredTime");
+  }
 }
 
 function hasPoints(track: GpxTrack): boolean {

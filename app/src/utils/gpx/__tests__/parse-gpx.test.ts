@@ -112,6 +112,12 @@ describe("repairs", () => {
     expect(track).toMatchObject({ segments: [[{ ...PARSED_POINT, t: null }]], repairs: { ignoredTime: 1 } });
   });
 
+  it("ignores the time of a point that was inserted a year later", async () => {
+    const track = await parseTrack(POINT + POINT.replace("2026", "2027") + MANY_POINTS);
+
+    expect([track.segments[0][1].t, track.repairs]).toEqual([null, { ignoredTime: 1 }]);
+  });
+
   it("ignores a device's marker for an unknown elevation", async () => {
     const track = await parseTrack(POINT.replace("1500.5", "-32768"));
 
