@@ -71,6 +71,20 @@ test("photos, a caption and notes survive a restart, and a photo's time places i
   await expect.poll(() => listRenderedFeatures(page, "photo-markers")).toHaveLength(1);
 });
 
+test("deleting the last photo in the viewer shows the one before it", async ({ page }) => {
+  await launchApp(page);
+  await importHikes(page, [PEAK_HIKE]);
+  await getRow(page, PEAK_HIKE.name).click();
+  await addPhotos(page, [{ seed: 1 }, { seed: 2 }, { seed: 3 }]);
+  await pressButton(page, "Photo 3 of 3");
+
+  await pressButton(page, "Delete photo");
+  await pressButton(page, "Delete");
+
+  await expect(page.getByRole("heading", { name: "Photo 2 of 2" })).toBeVisible();
+  await expect(page.getByRole("img", { name: "Photo without a caption" }).last()).toBeInViewport({ ratio: 0.9 });
+});
+
 test("deleting the only hike empties the Archive and the summit log", async ({ page }) => {
   await launchApp(page);
   await importHikes(page, [PEAK_HIKE]);

@@ -11,6 +11,7 @@ import type { Photo } from "@/types/records";
 import { ZoomablePhoto } from "./zoomable-photo";
 
 interface Props {
+  /** Its length must not change while the pager is mounted. */
   photos: Photo[];
   index: number;
   onIndexChange(index: number): void;
@@ -40,7 +41,7 @@ export function PhotoPager({ photos, index, onIndexChange }: Props): ReactElemen
           pagingEnabled
           showsHorizontalScrollIndicator={false}
           keyboardDismissMode="on-drag"
-          initialScrollIndex={Math.min(initialIndex, photos.length - 1)}
+          initialScrollIndex={initialIndex}
           initialNumToRender={1}
           windowSize={RENDERED_PAGE_COUNT}
           getItemLayout={(_, itemIndex) => ({ length: width, offset: width * itemIndex, index: itemIndex })}

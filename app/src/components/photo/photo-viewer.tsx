@@ -88,7 +88,8 @@ export function PhotoViewer({ photos, initialIndex, trackOverlay, onClose }: Pro
               )}
               <IconButton icon="trash-can-outline" label={t("photo.delete.action")} onPress={confirmDeletion} />
             </View>
-            <PhotoPager photos={photos} index={index} onIndexChange={setPageIndex} />
+            {/* The key restarts the list on the current page, which a deletion may have left unrendered. */}
+            <PhotoPager key={photos.length} photos={photos} index={index} onIndexChange={setPageIndex} />
             <View style={styles.footer}>
               <AutosavedTextField
                 key={photo.id}
