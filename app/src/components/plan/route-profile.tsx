@@ -5,16 +5,16 @@ import { useTranslation } from "react-i18next";
 import { scrubbedPositionAtom } from "@/atoms/scrubbed-position-atom";
 import { ElevationProfile } from "@/components/display/elevation-profile/elevation-profile";
 import { Notice } from "@/components/status/notice";
+import { SIZE } from "@/constants/dimensions";
 import type { RouteAnalysis } from "@/hooks/plan/useRouteAnalysis";
 import type { RouteLine } from "@/types/plan";
 
 interface Props {
   route: RouteLine;
   analysis: RouteAnalysis;
-  height?: number;
 }
 
-export function RouteProfile({ route, analysis: { lines, summits, challenges }, height }: Props): ReactElement {
+export function RouteProfile({ route, analysis: { lines, summits, challenges } }: Props): ReactElement {
   const { t } = useTranslation();
   const setScrubbedPosition = useSetAtom(scrubbedPositionAtom);
   if (route.ascentM === null) {
@@ -25,7 +25,7 @@ export function RouteProfile({ route, analysis: { lines, summits, challenges }, 
       lines={lines}
       summits={summits}
       highlights={challenges}
-      height={height}
+      height={SIZE.compactChart}
       onScrub={setScrubbedPosition}
     />
   );

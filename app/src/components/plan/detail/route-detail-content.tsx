@@ -50,7 +50,7 @@ export function RouteDetailContent({ route, onDateChange }: Props): ReactElement
     [waypoints, geometry],
   );
   const subtitleParts = [
-    formatter.formatDate(plannedDate, "weekday"),
+    formatter.formatDate(plannedDate, date === plannedDate ? "weekday" : "medium"),
     t(route.isRoundTrip ? "plan.roundTrip" : "plan.oneWay"),
     ...(route.source === "imported" ? [t("plan.imported")] : []),
   ];

@@ -68,7 +68,7 @@ export function EditorSummary({ editor, onStartSet }: Props): ReactElement {
       <ZoneWarnings check={analysis.zoneCheck} subject="route" />
       <SnapNotice markers={markers} />
       <AlternativeNotice editor={editor} />
-      <RouteProfile route={routing.displayedRoute} analysis={analysis} height={SIZE.compactChart} />
+      <RouteProfile route={routing.displayedRoute} analysis={analysis} />
     </View>
   );
 }
