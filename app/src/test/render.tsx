@@ -1,12 +1,16 @@
 import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { renderAsync } from "@testing-library/react-native";
+import { notifyManager } from "@tanstack/react-query";
+import { act, renderAsync } from "@testing-library/react-native";
 import type { ComponentType, ReactElement } from "react";
 
 import { AppearanceProvider } from "@/components/app/appearance-provider";
 import { ServiceProvider } from "@/components/app/service-provider";
 import { ModalHost } from "@/components/dialog/modal-host";
 import type { ServiceContext } from "@/services/context";
+
+// A query notifies its components from a timer, which may fire between two steps of a test.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 const Stack = createNativeStackNavigator();
 
