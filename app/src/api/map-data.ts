@@ -1,7 +1,7 @@
 import type { Poi, RestrictionZone, SourceStatus } from "@/types/api";
 import type { BoundingBox } from "@/types/geo";
 
-import { sendRequest, type Api } from "./request";
+import { sendRequest, type Api, type RequestOptions } from "./request";
 
 export interface SourcedItems<Item> {
   items: Item[];
@@ -13,17 +13,27 @@ interface Region {
   importedAt: number;
 }
 
-export async function fetchZones(api: Api, bounds: BoundingBox): Promise<SourcedItems<RestrictionZone>> {
+export async function fetchZones(
+  api: Api,
+  bounds: BoundingBox,
+  options: RequestOptions,
+): Promise<SourcedItems<RestrictionZone>> {
   const params = { query: { bbox: bounds.join(",") } };
-  const { zones, sourceStatuses } = await sendRequest(api, (client, signal) =>
-    client.GET("/zones", { params, signal }),
+  const { zones, sourceStatuses } = await sendRequest(
+    api,
+    (client, signal) => client.GET("/zones", { params, signal }),
+    options,
   );
   return { items: zones, sourceStatuses };
 }
 
-export async function fetchPois(api: Api, bounds: BoundingBox): Promise<SourcedItems<Poi>> {
+export async function fetchPois(api: Api, bounds: BoundingBox, options: RequestOptions): Promise<SourcedItems<Poi>> {
   const params = { query: { bbox: bounds.join(",") } };
-  const { pois, sourceStatuses } = await sendRequest(api, (client, signal) => client.GET("/pois", { params, signal }));
+  const { pois, sourceStatuses } = await sendRequest(
+    api,
+    (client, signal) => client.GET("/pois", { params, signal }),
+    options,
+  );
   return { items: pois, sourceStatuses };
 }
 

@@ -5,6 +5,7 @@ import { ActionSheet } from "@/components/dialog/action-sheet";
 import { Text } from "@/components/display/text";
 import { Panel } from "@/components/layout/panel";
 import { RowGroup } from "@/components/layout/row-group";
+import { PeakDataAge } from "@/components/offline/peak-data-age";
 import { PendingDetectionNotice } from "@/components/summit/pending-detection-notice";
 import { confirmAscent } from "@/db/ascent-repository";
 import { useRecordMutation } from "@/hooks/records/useRecordMutation";
@@ -41,6 +42,7 @@ export function HikeSummitsPanel({
       )}
       {isDetectionPending && hasTrack && <PendingDetectionNotice hikeIds={[hike.id]} />}
       {!isDetectionPending && listedAscents.length === 0 && <Text variant="secondary">{t("summit.noneOnHike")}</Text>}
+      {!isDetectionPending && <PeakDataAge hike={hike} />}
       {isRestoreSheetOpen && (
         <ActionSheet
           title={t("summit.removed.title")}

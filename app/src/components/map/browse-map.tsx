@@ -14,7 +14,6 @@ import { useLocateUser } from "@/hooks/location/useLocateUser";
 import { useUserPosition } from "@/hooks/location/useUserPosition";
 import { useFollowPosition } from "@/hooks/map/useFollowPosition";
 import { useMapSelection } from "@/hooks/map/useMapSelection";
-import { useOfflineCoverage } from "@/hooks/offline/useOfflineCoverage";
 import { useIsRecording } from "@/hooks/recording/useIsRecording";
 import { useRecordingOverlays } from "@/hooks/recording/useRecordingOverlays";
 import { useUpdateSettings } from "@/hooks/settings/useUpdateSettings";
@@ -23,7 +22,6 @@ import type { BoundingBox } from "@/types/geo";
 import type { CameraTarget, MapViewport } from "@/types/map";
 import { getToday } from "@/utils/date/local-date";
 import { createPositionOverlay } from "@/utils/map-style/position-overlay";
-import { createAreaOverlay } from "@/utils/offline/area-overlay";
 
 import { FullScreenMap } from "./full-screen-map";
 import { MapStatus } from "./map-status";
@@ -47,8 +45,6 @@ export function BrowseMap({ initialCamera }: Props): ReactElement {
   const controlsSize = useLayoutSize();
   const bottomInset = isRecording ? controlsSize.height : 0;
 
-  const offlineCoverage = useOfflineCoverage();
-  const areaOverlay = useMemo(() => createAreaOverlay(offlineCoverage ?? []), [offlineCoverage]);
   const [downloadBounds, setDownloadBounds] = useState<BoundingBox | null>(null);
   const downloadButton: IconButtonProps = {
     icon: "download-outline",
@@ -83,7 +79,7 @@ export function BrowseMap({ initialCamera }: Props): ReactElement {
       <FullScreenMap
         mapRef={mapRef}
         initialCamera={initialCamera}
-        lineOverlays={[areaOverlay, ...recordingOverlays]}
+        lineOverlays={recordingOverlays}
         markerOverlays={[positionOverlay]}
         bottomInset={bottomInset}
         notices={isRecording ? <RecordingNotices /> : viewport && <MapStatus mapRef={mapRef} viewport={viewport} />}

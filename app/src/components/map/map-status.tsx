@@ -34,9 +34,14 @@ export function MapStatus({ mapRef, viewport }: Props): ReactElement | null {
     return !boxes.some((bounds) => intersectsBounds(bounds, viewport.bounds));
   }
 
-  function createMoveAction(label: string, boxes: BoundingBox[]): NoticeProps["action"] {
+  function createMoveAction(boxes: BoundingBox[]): NoticeProps["action"] {
     const bounds = findNearestBounds(boxes, viewport.center);
-    return bounds && { label, onPress: () => mapRef.current?.moveCamera({ bounds, padding: NO_PADDING }) };
+    return (
+      bounds && {
+        label: t("map.status.showCoverage"),
+        onPress: () => mapRef.current?.moveCamera({ bounds, padding: NO_PADDING }),
+      }
+    );
   }
 
   if (offlineCoverage && isOutside(offlineCoverage)) {
@@ -47,7 +52,7 @@ export function MapStatus({ mapRef, viewport }: Props): ReactElement | null {
         icon="download-off-outline"
         title={t("offline.map.outsideTitle")}
         message={t("offline.map.outsideMessage")}
-        action={createMoveAction(t("offline.map.showArea"), offlineCoverage)}
+        action={createMoveAction(offlineCoverage)}
       />
     );
   }
@@ -58,7 +63,7 @@ export function MapStatus({ mapRef, viewport }: Props): ReactElement | null {
         tone="warning"
         icon="map-marker-off-outline"
         title={t("map.status.outsideCoverage")}
-        action={createMoveAction(t("map.status.showCoverage"), coverage)}
+        action={createMoveAction(coverage)}
       />
     );
   }

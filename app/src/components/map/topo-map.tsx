@@ -7,6 +7,7 @@ import { MAP_COLORS } from "@/constants/map-colors";
 import { useServiceContext } from "@/hooks/app/useServiceContext";
 import { useMapDataOverlays } from "@/hooks/map/useMapDataOverlays";
 import { useMapStyle } from "@/hooks/map/useMapStyle";
+import { useCoverageMask } from "@/hooks/offline/useCoverageMask";
 import type { MapViewHandle, MapViewProps } from "@/platform/map-view";
 import type { MapOverlay, MapViewport } from "@/types/map";
 import type { IsoDate } from "@/types/records";
@@ -42,6 +43,7 @@ export function TopoMap({
 }: TopoMapProps): ReactElement {
   const { MapView } = useServiceContext().platform;
   const mapStyle = useMapStyle();
+  const coverageMask = useCoverageMask();
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const { zones, pois } = useMapDataOverlays(viewport, zoneDate);
 
@@ -56,7 +58,7 @@ export function TopoMap({
         {...viewProps}
         mapStyle={mapStyle}
         images={MAP_ICONS}
-        overlays={[zones, ...lineOverlays, pois, ...markerOverlays]}
+        overlays={[coverageMask, zones, ...lineOverlays, pois, ...markerOverlays]}
         isInteractive={isInteractive}
         onViewportChange={handleViewportChange}
       />

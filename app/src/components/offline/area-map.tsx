@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from "react";
 
 import { MapHeader } from "@/components/map/map-header";
-import { SIZE } from "@/constants/dimensions";
+import { SIZE, SPACING } from "@/constants/dimensions";
 import type { BoundingBox } from "@/types/geo";
 import { listCorners } from "@/utils/geo/bounds";
 import { fitPoints } from "@/utils/geo/camera";
@@ -15,14 +15,9 @@ interface Props {
 /** The outlines of offline areas on a map. */
 export function AreaMap({ boxes }: Props): ReactElement {
   const overlay = useMemo(() => createAreaOverlay(boxes), [boxes]);
-  const camera = fitPoints(boxes.flatMap(listCorners));
+  const camera = fitPoints(boxes.flatMap(listCorners), { top: SPACING.md, bottom: SPACING.md });
   // The key refits the map when other areas change the bounds.
   return (
-    <MapHeader
-      key={JSON.stringify(camera)}
-      height={SIZE.compactMap}
-      initialCamera={camera}
-      markerOverlays={[overlay]}
-    />
+    <MapHeader key={JSON.stringify(camera)} height={SIZE.compactMap} initialCamera={camera} lineOverlays={[overlay]} />
   );
 }

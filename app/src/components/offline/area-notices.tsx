@@ -37,7 +37,7 @@ export function AreaNotices({ area }: Props): ReactElement {
       )}
       {area.status === "stale" && (
         <Notice
-          tone="neutral"
+          tone="warning"
           icon="history"
           message={t("offline.staleMessage", { days: STALE_AGE_DAYS })}
           action={{ label: t("offline.update"), onPress: startUpdate }}

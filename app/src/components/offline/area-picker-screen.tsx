@@ -56,7 +56,7 @@ export function AreaPickerScreen({ navigation }: ScreenProps<"OfflineAreaPicker"
         {initialCamera && (
           <TopoMap
             initialCamera={initialCamera}
-            markerOverlays={[overlay]}
+            lineOverlays={[overlay]}
             onViewportChange={({ bounds }) => setVisibleBounds(bounds)}
           />
         )}

@@ -18,6 +18,7 @@ export const offline: typeof en = {
   staleMessage: "Älter als {{days}} Tage. Es funktioniert weiter, aber Wege und Einschränkungen können veraltet sein.",
   uncheckedMessage: "Eine Quelle war nicht erreichbar. Cairnbook versucht es erneut, solange du online bist.",
   checkingMessage: "Wird erneut geprüft …",
+  peakDataAge: "Gipfeldaten vom {{date}}",
   status: {
     queued: "Wartet",
     downloading: "Wird geladen",
@@ -51,7 +52,8 @@ export const offline: typeof en = {
   refusal: {
     tooLarge: {
       title: "Dieses Gebiet ist zu groß",
-      message: "Ein Download darf so groß sein wie {{side}} × {{side}}. Zoome in die Karte und lade es in Teilen.",
+      message:
+        "Ein Download darf so groß sein wie {{side}}\u00A0×\u00A0{{side}}. Zoome in die Karte und lade es in Teilen.",
     },
     storage: {
       title: "Nicht genug Speicher",
@@ -72,6 +74,5 @@ export const offline: typeof en = {
   map: {
     outsideTitle: "Dieses Gebiet ist nicht geladen",
     outsideMessage: "Karte und Einschränkungen können fehlen.",
-    showArea: "Zum Download",
   },
 };

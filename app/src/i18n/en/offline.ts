@@ -4,7 +4,7 @@ export const offline = {
   summary_other: "{{count}} areas · {{size}}",
   noAreasSummary: "Download maps for hikes without reception",
   emptyTitle: "No offline areas yet",
-  emptyMessage: "Download an area at home. Its map, restrictions, summits and route planning then need no reception.",
+  emptyMessage: "Download an area at home, and its map, warnings, summits and route planning work without reception.",
   addArea: "Download an area",
   unnamedArea: "Map area",
   areaAround: "Around {{name}}",
@@ -15,6 +15,7 @@ export const offline = {
   staleMessage: "Older than {{days}} days. It still works, but trails and restrictions may have changed.",
   uncheckedMessage: "A source could not be reached. Cairnbook tries again while you are online.",
   checkingMessage: "Checking again…",
+  peakDataAge: "Peaks as of {{date}}",
   status: { queued: "Queued", downloading: "Downloading", ready: "Ready", failed: "Failed", stale: "Stale" },
   stats: {
     estimate: "Approx. size",
@@ -42,7 +43,8 @@ export const offline = {
   refusal: {
     tooLarge: {
       title: "This area is too large",
-      message: "One download can be as large as {{side}} × {{side}}. Zoom in on the map and download it in parts.",
+      message:
+        "One download can be as large as {{side}}\u00A0×\u00A0{{side}}. Zoom in on the map and download it in parts.",
     },
     storage: {
       title: "Not enough storage",
@@ -63,6 +65,5 @@ export const offline = {
   map: {
     outsideTitle: "This area is not downloaded",
     outsideMessage: "Map and restrictions may be missing.",
-    showArea: "Go to download",
   },
 };

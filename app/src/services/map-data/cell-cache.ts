@@ -1,6 +1,7 @@
 import pLimit from "p-limit";
 
 import type { SourcedItems } from "@/api/map-data";
+import { SECOND_MS } from "@/constants/time";
 import { findCachedCell, saveCachedCell, type CachedCell } from "@/db/cell-repository";
 import { isOnlineAtom } from "@/services/connection/connection-state";
 import type { ServiceContext } from "@/services/context";
@@ -11,19 +12,26 @@ import { getCellBounds, getCellId } from "@/utils/geo/grid";
 import type { Dataset } from "./datasets";
 
 const MAX_CONCURRENT_REQUESTS = 4;
+/** The server's timeout where the cache can answer in its place. */
+const CACHED_CELL_TIMEOUT_MS = 4 * SECOND_MS;
+
+interface LoadOptions {
+  /** Requests even a recently checked cell, with the full timeout. */
+  isRefreshForced?: boolean;
+}
 
 /**
- * Returns the zones or POIs of `cells`, from the cache where it is younger than `maxAgeMs` and else from the server.
+ * Returns the zones or POIs of `cells`, from the cache where it is recent and else from the server.
  * A failed request does not throw: the result holds what the cache has, and `freshness` says so.
  */
 export async function loadMapData<Item>(
   context: ServiceContext,
   dataset: Dataset<Item>,
   cells: GridCell[],
-  maxAgeMs: number = dataset.maxAgeMs,
+  options: LoadOptions = {},
 ): Promise<MapData<Item>> {
   const limit = pLimit(MAX_CONCURRENT_REQUESTS);
-  const results = await Promise.all(cells.map((cell) => limit(() => loadCell(context, dataset, cell, maxAgeMs))));
+  const results = await Promise.all(cells.map((cell) => limit(() => loadCell(context, dataset, cell, options))));
   return {
     items: removeDuplicates(
       dataset,
@@ -43,16 +51,18 @@ async function loadCell<Item>(
   { api, db, store }: ServiceContext,
   dataset: Dataset<Item>,
   cell: GridCell,
-  maxAgeMs: number,
+  { isRefreshForced }: LoadOptions,
 ): Promise<MapData<Item>> {
   const key = { dataset: dataset.name, cellId: getCellId(cell) };
   const cached = findCachedCell<Item>(db, key) ?? { items: [], checkedAt: null };
   if (!store.get(isOnlineAtom)) return toOutdatedResult(cached);
-  if (cached.checkedAt !== null && Math.abs(Date.now() - cached.checkedAt) < maxAgeMs) {
+  const checkedAt = isRefreshForced ? null : cached.checkedAt;
+  if (checkedAt !== null && Math.abs(Date.now() - checkedAt) < dataset.maxAgeMs) {
     return { items: cached.items, freshness: { state: "checked" } };
   }
 
-  const response = await dataset.fetchItems(api, getCellBounds(cell)).catch(() => null);
+  const timeoutMs = checkedAt === null ? undefined : CACHED_CELL_TIMEOUT_MS;
+  const response = await dataset.fetchItems(api, getCellBounds(cell), { timeoutMs }).catch(() => null);
   if (!response) return toOutdatedResult(cached);
   const updated = applyResponse(dataset, cached, response);
   saveCachedCell(db, key, updated);

@@ -1,5 +1,5 @@
 import { fetchPois, fetchZones, type SourcedItems } from "@/api/map-data";
-import type { Api } from "@/api/request";
+import type { Api, RequestOptions } from "@/api/request";
 import { DAY_MS, HOUR_MS } from "@/constants/time";
 import type { CellKey } from "@/db/cell-repository";
 import type { Poi, RestrictionZone } from "@/types/api";
@@ -10,7 +10,7 @@ export interface Dataset<Item> {
   /** A cached cell is used without a request up to this age. */
   maxAgeMs: number;
   getId(item: Item): string;
-  fetchItems(api: Api, bounds: BoundingBox): Promise<SourcedItems<Item>>;
+  fetchItems(api: Api, bounds: BoundingBox, options: RequestOptions): Promise<SourcedItems<Item>>;
 }
 
 export const ZONES: Dataset<RestrictionZone> = {

@@ -18,7 +18,8 @@ const CELL_RETENTION_MS = 30 * DAY_MS;
 
 /** Refreshes the cached zones and POIs of `bbox`. A cell whose source is unavailable keeps what it had. */
 export async function downloadAreaCells(context: ServiceContext, bbox: BoundingBox): Promise<void> {
-  await Promise.all(DATASETS.map((dataset) => loadMapData(context, dataset, listCellsInBounds(bbox), 0)));
+  const cells = listCellsInBounds(bbox);
+  await Promise.all(DATASETS.map((dataset) => loadMapData(context, dataset, cells, { isRefreshForced: true })));
 }
 
 /** The cells of `bbox` for which no complete response has arrived at or after `sinceTime`. */
@@ -38,7 +39,8 @@ export function listUncheckedCells(
 export async function retryUncheckedCells(context: ServiceContext): Promise<void> {
   for (const { bbox, requestedAt } of listAreaRows(context.db).filter(isDownloaded)) {
     for (const dataset of DATASETS) {
-      await loadMapData(context, dataset, listUncheckedCells(context, dataset, bbox, requestedAt), 0);
+      const cells = listUncheckedCells(context, dataset, bbox, requestedAt);
+      await loadMapData(context, dataset, cells, { isRefreshForced: true });
     }
   }
 }

@@ -2,7 +2,7 @@ import type { BoundingBox, LatLon } from "@/types/geo";
 
 import { calculateDistance, getLongitudeScale, METERS_PER_DEGREE } from "./distance";
 
-const MAX_MERCATOR_LATITUDE = 85.0511;
+export const MAX_MERCATOR_LATITUDE = 85.0511;
 
 /** `points` must not be empty. */
 export function calculateBounds(points: LatLon[]): BoundingBox {

@@ -65,6 +65,18 @@ it("returns the cache with its age when the request fails", async () => {
   expect(await loadZones()).toEqual({ items: [ZONE], freshness: { state: "cached", checkedAt: START_TIME } });
 });
 
+it("returns the cache when the server has not answered in 4 s", async () => {
+  await storeExpiredCell();
+  context.server.setHandler("/zones", () => new Promise(() => undefined));
+  jest.useFakeTimers({ doNotFake: ["Date"] });
+
+  const result = loadZones();
+  await jest.advanceTimersByTimeAsync(4000);
+  jest.useRealTimers();
+
+  expect((await result).freshness).toEqual({ state: "cached", checkedAt: START_TIME });
+});
+
 it("keeps known zones when the response is partial", async () => {
   await storeExpiredCell();
   respondWith([], UNAVAILABLE_SOURCES);

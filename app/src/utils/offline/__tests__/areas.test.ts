@@ -1,11 +1,14 @@
+import fc from "fast-check";
+
 import { MAP_ZOOM } from "@/constants/map";
 import { createPoint } from "@/test/fixtures/geo";
-import { calculateBounds, expandBounds } from "@/utils/geo/bounds";
+import { calculateBounds, containsPosition, expandBounds } from "@/utils/geo/bounds";
 import { createPreviewLine } from "@/utils/geo/preview-line";
 import { createMapStyle } from "@/utils/map-style/map-style";
 
 import { calculateExtent, calculateRouteAreaBounds, exceedsAreaLimit, findCoveringArea } from "../area-bounds";
 import { listLayerTiles } from "../area-tiles";
+import { invertBoxes } from "../coverage-mask";
 
 const ROUTE = [createPoint(0, 0), createPoint(3000, 1000)];
 const ROUTE_BBOX = calculateRouteAreaBounds(ROUTE);
@@ -54,4 +57,21 @@ describe("the area that covers a route", () => {
   it("is a current one rather than a stale one", () => {
     expect(findCoveringArea([{ ...readyArea, status: "stale" }, readyArea], line)).toBe(readyArea);
   });
+});
+
+it("masks each position outside the areas once, and none inside them", () => {
+  const degrees = fc.integer({ min: 1, max: 6 });
+  const box = fc
+    .tuple(degrees, degrees, degrees, degrees)
+    .map(([x, y, width, height]) => [x, y, x + width, y + height]);
+  const position = fc.tuple(fc.nat(12), fc.nat(12)).map(([x, y]) => ({ lon: x + 0.5, lat: y + 0.5 }));
+
+  fc.assert(
+    fc.property(fc.array(box, { maxLength: 5 }), position, (boxes, point) => {
+      const isInArea = boxes.some((bbox) => containsPosition(bbox, point));
+
+      expect(invertBoxes(boxes).filter((bbox) => containsPosition(bbox, point))).toHaveLength(isInArea ? 0 : 1);
+    }),
+    { seed: 1 },
+  );
 });
