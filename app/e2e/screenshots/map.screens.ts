@@ -35,6 +35,6 @@ test("the Map tab without data", async ({ page }) => {
   await showPosition(page, PLACES.village, 12);
   await waitForMap(page);
   await setAirplaneMode(page, true);
-  await getText(page, /as of/).waitFor();
+  await getText(page, "This area is not downloaded").waitFor();
   await captureScreen(page, "map-offline-not-downloaded");
 });
