@@ -91,14 +91,14 @@ export function listHikeTexts(db: Database): { rowId: number; text: string }[] {
     .from(ascents)
     .innerJoin(summits, eq(summits.id, ascents.summitId))
     .where(and(eq(ascents.hikeId, hikes.id), IS_CONFIRMED_ASCENT));
-  return db
-    .select({
-      rowId: HIKE_ROW_ID,
-      text: sql<string>`${hikes.name} || ' ' || ${hikes.notes} || ' ' || ${summitNamesQuery}`,
-    })
+  const text = sql`${hikes.name} || ' ' || ${hikes.notes} || ' ' || ${summitNamesQuery}`;
+  // One JSON value crosses from SQLite to JavaScript faster than thousands of rows.
+  const [{ json }] = db
+    .select({ json: sql<string>`json_group_array(json_object('rowId', ${HIKE_ROW_ID}, 'text', ${text}))` })
     .from(hikes)
     .where(IS_ARCHIVED_HIKE)
     .all();
+  return JSON.parse(json);
 }
 
 function createCondition({ year, hikeIds, rowIds }: HikeSelection): SQL | undefined {
