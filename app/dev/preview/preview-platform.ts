@@ -49,6 +49,7 @@ export function createPreviewPlatform(apiUrl: string): PreviewPlatform {
 
     openDatabase: () => Promise.all([documents.loadFiles(), loadMapIcons()]).then(() => database.open()),
     settingsStorage: AsyncStorage,
+    secretStorage: AsyncStorage,
 
     documents,
     cache,

@@ -1,4 +1,5 @@
 import type { Platform } from "@/platform/platform";
+import { createWebDavProvider } from "@/platform/webdav/webdav-provider";
 
 import { FakeNotifier } from "./fake-notifier";
 import { FakePhotoPicker } from "./fake-photo-picker";
@@ -44,6 +45,8 @@ export function createStandInPlatform(apiUrl: string, fetchResource: typeof fetc
 
     openDatabase: openMemoryDatabase,
     settingsStorage: new MemoryKeyValueStorage(),
+    secretStorage: new MemoryKeyValueStorage(),
+    cloudProvider: createWebDavProvider(network.fetch),
 
     documents: new MemoryFileStorage("documents"),
     cache,

@@ -24,6 +24,7 @@ export const SIZE = {
   row: 56,
   tabBar: 58,
   thumbnail: 76,
+  smallIllustration: 96,
   textArea: 112,
   compactChart: 120,
   chart: 150,

@@ -15,6 +15,7 @@ const offline = ["offline"] as const;
 export const queryKeys = {
   records,
   mapData,
+  cloudAccount: ["cloudAccount"],
   lastKnownPosition: ["lastKnownPosition"],
   regions: [...mapData, "regions"],
   zones: (cells: GridCell[]) => [...mapData, "zones", cells],

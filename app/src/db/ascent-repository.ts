@@ -45,13 +45,16 @@ export function saveDetectedSummits(
     const { osmId, name, lat, lon, eleM } = peak;
     const summitId = getSummitId(osmId);
     insertDerivedRecord(db, summits, { id: summitId, osmId, name, lat, lon, eleM, note: "" });
-    insertDerivedRecord(db, ascents, {
+    const ascent = {
       id: deriveId("ascent", osmId, hike.id),
       summitId,
       hikeId: hike.id,
       reachedAt: Math.round(reachedAt ?? hike.startedAt),
       confirmed,
-    });
+    };
+    // The hike was deleted with this ascent, and a later edit on another device has brought it back.
+    if (isAscentErased(db, ascent.id)) saveRecord(db, ascents, ascent);
+    else insertDerivedRecord(db, ascents, ascent);
   }
 }
 
@@ -93,6 +96,10 @@ export function removeAscent(db: Database, ascentId: string): void {
 
 export function eraseAscentsOfHike(db: Database, hikeId: string): void {
   eraseRecords(db, ascents, eq(ascents.hikeId, hikeId), { summitId: NIL_ID, reachedAt: 0, confirmed: false });
+}
+
+function isAscentErased(db: Database, ascentId: string): boolean {
+  return db.select().from(ascents).where(eq(ascents.id, ascentId)).get()?.summitId === NIL_ID;
 }
 
 function findFirstAscentId(db: Database, summitId: string): string | undefined {

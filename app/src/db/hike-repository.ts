@@ -1,4 +1,4 @@
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, max, sql } from "drizzle-orm";
 
 import type { Database } from "@/types/database";
 import type { Track } from "@/types/geo";
@@ -9,9 +9,9 @@ import { createNoonTiming, readTiming, shiftTrackToDate } from "@/utils/hike/tim
 import { decodeTrack, encodeTrack } from "@/utils/track/encoding";
 import { calculateStatistics } from "@/utils/track/statistics";
 
-import { hikes, tracks } from "./schema/hikes";
+import { hikes, photos, tracks } from "./schema/hikes";
 import { summitChecks } from "./schema/summits";
-import { eraseRecords, isNotDeleted, saveRecord, updateRecords } from "./synced-records";
+import { advanceStamp, eraseRecords, isNotDeleted, saveRecord, updateRecords } from "./synced-records";
 
 export interface CompletedHikeInput extends Pick<Hike, "id" | "name" | "source" | "plannedRouteId"> {
   track: Track;
@@ -72,10 +72,7 @@ export function saveCompletedHike(db: Database, input: CompletedHikeInput): Unst
   const encodedTrack = encodeTrack(track);
   db.transaction((tx) => {
     saveRecord(tx, hikes, hike);
-    tx.insert(tracks)
-      .values({ hikeId: id, encodedTrack })
-      .onConflictDoUpdate({ target: tracks.hikeId, set: { encodedTrack } })
-      .run();
+    saveEncodedTrack(tx, id, encodedTrack);
     tx.delete(summitChecks).where(eq(summitChecks.hikeId, id)).run();
   });
   return hike;
@@ -92,10 +89,21 @@ export function findDuplicateHike(db: Database, trackFingerprint: string): Hike 
   return db.select().from(hikes).where(condition).get() ?? null;
 }
 
-/** Returns null while the hike is recorded, or if sync has not delivered its track yet. */
+/** Returns null while the hike is recorded, and once it is deleted. */
 export function findTrack(db: Database, hikeId: string): Track | null {
-  const row = db.select().from(tracks).where(eq(tracks.hikeId, hikeId)).get();
-  return row ? decodeTrack(row.encodedTrack) : null;
+  const encodedTrack = findEncodedTrack(db, hikeId);
+  return encodedTrack === null ? null : decodeTrack(encodedTrack);
+}
+
+export function findEncodedTrack(db: Database, hikeId: string): string | null {
+  return db.select().from(tracks).where(eq(tracks.hikeId, hikeId)).get()?.encodedTrack ?? null;
+}
+
+export function saveEncodedTrack(db: Database, hikeId: string, encodedTrack: string): void {
+  db.insert(tracks)
+    .values({ hikeId, encodedTrack })
+    .onConflictDoUpdate({ target: tracks.hikeId, set: { encodedTrack } })
+    .run();
 }
 
 export function hasTrack(db: Database, hikeId: string): boolean {
@@ -109,6 +117,18 @@ export function updateHike(db: Database, hikeId: string, changes: Partial<Pick<H
 /** Removes the track and leaves a blank tombstone. `deleteHike` of the service layer also removes the children. */
 export function eraseHike(db: Database, hikeId: string): void {
   eraseRecords(db, hikes, eq(hikes.id, hikeId), ERASED_HIKE);
+  // Sync keeps a hike that has a photo with a later stamp than its tombstone, as a wrong clock can cause.
+  const [latestPhoto] = db
+    .select({ updatedAt: max(photos.updatedAt) })
+    .from(photos)
+    .where(eq(photos.hikeId, hikeId))
+    .all();
+  advanceStamp(db, hikes, hikeId, latestPhoto.updatedAt ?? 0);
+  deleteTrack(db, hikeId);
+}
+
+/** Also makes summit detection pending, in case the hike comes back through sync or a backup. */
+export function deleteTrack(db: Database, hikeId: string): void {
   db.delete(tracks).where(eq(tracks.hikeId, hikeId)).run();
   db.delete(summitChecks).where(eq(summitChecks.hikeId, hikeId)).run();
 }

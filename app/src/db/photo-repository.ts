@@ -9,7 +9,7 @@ import { eraseRecords, isNotDeleted, saveRecord, updateRecords } from "./synced-
 /** In the order of their time; photos without one follow in the order in which they were added. */
 export const PHOTO_ORDER = [sql`${photos.takenAt} nulls last`, photos.createdAt];
 
-const ERASED_PHOTO = { takenAt: null, lat: null, lon: null, caption: "", createdAt: 0 };
+export const ERASED_PHOTO = { takenAt: null, lat: null, lon: null, caption: "", createdAt: 0 };
 
 export function savePhoto(db: Database, photo: Unstamped<Photo>): void {
   saveRecord(db, photos, photo);

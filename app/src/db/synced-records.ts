@@ -1,5 +1,5 @@
 /** Every local write to a synced table goes through these functions, which stamp it for last-writer-wins. */
-import { and, eq, sql, type SQL } from "drizzle-orm";
+import { and, eq, lt, sql, type SQL } from "drizzle-orm";
 import type { SQLiteColumn, SQLiteTable } from "drizzle-orm/sqlite-core";
 
 import type { Database } from "@/types/database";
@@ -62,6 +62,14 @@ export function eraseRecords<Table extends SyncedTable>(
   db.update<SyncedTable>(table)
     .set({ ...blankValues, ...createStamp(db, table), deleted: true })
     .where(condition)
+    .run();
+}
+
+/** Raises the `updatedAt` of a record or tombstone to `minUpdatedAt`, unless it is that late already. */
+export function advanceStamp(db: Database, table: SyncedTable, id: string, minUpdatedAt: number): void {
+  db.update(table)
+    .set({ updatedAt: minUpdatedAt, updatedBy: getDeviceId(db) })
+    .where(and(eq(table.id, id), lt(table.updatedAt, minUpdatedAt)))
     .run();
 }
 

@@ -19,6 +19,7 @@ import { SettingsScreen } from "@/components/settings/settings-screen";
 import { ScreenErrorBoundary } from "@/components/status/screen-error-boundary";
 import { SummitDetailScreen } from "@/components/summit/summit-detail-screen";
 import { SummitsScreen } from "@/components/summit/summits-screen";
+import { SyncSetupScreen } from "@/components/sync/sync-setup-screen";
 import type { StackParamList } from "@/types/navigation";
 
 interface Props {
@@ -57,6 +58,7 @@ export function TabStack({ homeScreen }: Props): ReactElement {
 
       <Stack.Screen name="SettingsHome" component={SettingsScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="SyncSetup" component={SyncSetupScreen} />
 
       <Stack.Screen name="ImportPreview" component={ImportPreviewScreen} getId={({ params }) => params.importId} />
       <Stack.Screen name="ImportTrack" component={ImportTrackScreen} />

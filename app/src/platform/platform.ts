@@ -2,6 +2,7 @@ import type { ComponentType } from "react";
 
 import type { Database } from "@/types/database";
 
+import type { CloudProvider } from "./cloud-store";
 import type { Connectivity } from "./connectivity";
 import type { DatePickerProps } from "./date-picker";
 import type { DocumentPicker, IncomingFiles } from "./external-files";
@@ -28,6 +29,9 @@ export interface Platform {
 
   openDatabase(): Promise<Database>;
   settingsStorage: KeyValueStorage;
+  /** Encrypted by the system, and left out of device backups. */
+  secretStorage: KeyValueStorage;
+  cloudProvider: CloudProvider;
 
   /** Files that the app keeps. */
   documents: FileStorage;

@@ -6,6 +6,7 @@ import { startOfflineDownloads } from "./offline/offline-job";
 import { startPhotoRecovery } from "./photo/add-photos";
 import { startRecordingMonitor } from "./recording/recording-monitor";
 import { startSummitDetection } from "./summit/detection-job";
+import { startSyncJob } from "./sync/sync-job";
 
 /** Starts work that runs while the screens are mounted, and returns a function that stops it. */
 type BackgroundJob = (context: ServiceContext) => () => void;
@@ -17,6 +18,7 @@ const BACKGROUND_JOBS: BackgroundJob[] = [
   startOfflineDownloads,
   startPhotoRecovery,
   startSummitDetection,
+  startSyncJob,
   startTemporaryFileCleanup,
 ];
 

@@ -15,13 +15,16 @@ jest.mock("expo-localization", () => {
   return { getLocales, useLocales: getLocales };
 });
 // Seeing Node's Buffer, this library takes Expo's UTF-8-only TextDecoder for Node's. It is loaded as on a phone.
-jest.mock("@exodus/bytes/encoding.js", () => {
+jest.mock("@exodus/bytes/crc.js", () => mockLoadWithoutBuffer("@exodus/bytes/crc.js"));
+jest.mock("@exodus/bytes/encoding.js", () => mockLoadWithoutBuffer("@exodus/bytes/encoding.js"));
+
+function mockLoadWithoutBuffer(moduleName: string): unknown {
   const nodeBuffer = globalThis.Buffer;
   globalThis.Buffer = undefined;
-  const library = jest.requireActual("@exodus/bytes/encoding.js");
+  const library = jest.requireActual(moduleName);
   globalThis.Buffer = nodeBuffer;
   return library;
-});
+}
 
 // The query cache's timers run for minutes, and must not keep Jest alive.
 timeoutManager.setTimeoutProvider({

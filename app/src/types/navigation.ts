@@ -28,6 +28,7 @@ export type StackParamList = {
 
   SettingsHome: undefined;
   About: undefined;
+  SyncSetup: undefined;
 };
 
 export type TabName = "MapTab" | "PlanTab" | "ArchiveTab" | "SummitsTab" | "SettingsTab";

@@ -18,4 +18,6 @@ export interface Settings {
   mapLayers: MapLayerToggles;
   lastMapCamera: MapCamera | null;
   hasAcceptedSafetyNotice: boolean;
+  isSyncEnabled: boolean;
+  lastSyncAt: number | null;
 }

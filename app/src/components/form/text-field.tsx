@@ -6,6 +6,8 @@ import { RADIUS, SIZE, SPACING } from "@/constants/dimensions";
 import { INPUT_TEXT } from "@/constants/typography";
 import { useAppTheme } from "@/hooks/app/useAppTheme";
 
+import { IconButton, type IconButtonProps } from "./icon-button";
+
 export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
   label: string;
@@ -13,6 +15,8 @@ export interface TextFieldProps extends TextInputProps {
   isLabelHidden?: boolean;
   hint?: string;
   error?: string;
+  /** A button inside the field, at its end. */
+  action?: IconButtonProps;
 }
 
 export function TextField({
@@ -20,6 +24,7 @@ export function TextField({
   isLabelHidden,
   hint,
   error,
+  action,
   onFocus,
   onBlur,
   style,
@@ -35,31 +40,35 @@ export function TextField({
           {label}
         </Text>
       )}
-      <TextInput
-        {...inputProps}
-        aria-label={label}
-        keyboardAppearance={dark ? "dark" : "light"}
-        placeholderTextColor={colors.placeholder}
-        cursorColor={colors.primary}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
-        style={[
-          styles.input,
-          inputProps.multiline && styles.multiline,
-          {
-            color: colors.onSurface,
-            backgroundColor: colors.surface,
-            borderColor: error ? colors.error : validBorderColor,
-          },
-          style,
-        ]}
-      />
+      <View style={styles.frame}>
+        <TextInput
+          {...inputProps}
+          aria-label={label}
+          keyboardAppearance={dark ? "dark" : "light"}
+          placeholderTextColor={colors.placeholder}
+          cursorColor={colors.primary}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            action && styles.inputBeforeAction,
+            {
+              color: colors.onSurface,
+              backgroundColor: colors.surface,
+              borderColor: error ? colors.error : validBorderColor,
+            },
+            style,
+          ]}
+        />
+        {action && <IconButton color="onSurfaceVariant" {...action} style={styles.action} />}
+      </View>
       {error !== undefined && (
         <Text variant="secondary" color="error" role="alert">
           {error}
@@ -79,5 +88,8 @@ const styles = StyleSheet.create({
     borderWidth: SIZE.border,
     borderRadius: RADIUS,
   },
+  frame: { justifyContent: "center" },
+  inputBeforeAction: { paddingRight: SIZE.touchTarget },
+  action: { position: "absolute", right: 0 },
   multiline: { minHeight: SIZE.textArea, textAlignVertical: "top" },
 });

@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CreateBackupRow } from "@/components/backup/create-backup-row";
+import { RestoreBackupRow } from "@/components/backup/restore-backup-row";
 import { ExportAllRow } from "@/components/gpx/export-all-row";
 import { Panel } from "@/components/layout/panel";
 import { RowGroup } from "@/components/layout/row-group";
@@ -13,6 +15,8 @@ export function DataPanel(): ReactElement {
       <RowGroup>
         <OfflineAreasRow />
         <ExportAllRow />
+        <CreateBackupRow />
+        <RestoreBackupRow />
       </RowGroup>
     </Panel>
   );

@@ -7,6 +7,7 @@ import { RowGroup } from "@/components/layout/row-group";
 import { Screen } from "@/components/layout/screen";
 import { ScrollContent } from "@/components/layout/scroll-content";
 import { AlertsPanel } from "@/components/recording/alerts-panel";
+import { SyncPanel } from "@/components/sync/sync-panel";
 import type { ScreenProps } from "@/types/navigation";
 
 import { DataPanel } from "./data-panel";
@@ -18,6 +19,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"SettingsHome">): Rea
     <Screen title={t("common.tabs.settings")}>
       <ScrollContent>
         <AlertsPanel />
+        <SyncPanel />
         <DataPanel />
         <DisplayPanel />
         <Panel>

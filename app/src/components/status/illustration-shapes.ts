@@ -22,7 +22,7 @@ const MOUNTAINS: Shape[] = [
 const GROUND: Shape = { d: "M4 132h212", stroke: "outline", strokeWidth: 2 };
 const CLOUD: Shape = { d: "M36 62a11 11 0 0 1 1-22a16 16 0 0 1 30-5a13.500 13.500 0 0 1 8 27z", fill: "outline" };
 
-export type IllustrationName = "cairn" | "route" | "summit" | "signpost" | "camp" | "download" | "storm";
+export type IllustrationName = "cairn" | "route" | "summit" | "signpost" | "camp" | "download" | "storm" | "sync";
 
 export const ILLUSTRATIONS: Record<IllustrationName, Shape[]> = {
   cairn: [
@@ -76,6 +76,13 @@ export const ILLUSTRATIONS: Record<IllustrationName, Shape[]> = {
     ...MOUNTAINS,
     { d: "M40 46a20 20 0 1 0 40 0a20 20 0 1 0 -40 0", fill: "tertiary" },
     { d: "M60 35v16m-7-6 7 7 7-7m-15 12h16", stroke: "onTertiary", strokeWidth: 3 },
+    GROUND,
+  ],
+  sync: [
+    SKY,
+    ...MOUNTAINS,
+    { d: "M26 70a18 18 0 0 1 2-36a26 26 0 0 1 49-8a22 22 0 0 1 13 44z", fill: "tertiary" },
+    { d: "M47 58v-24m-8 8 8-8 8 8M69 34v24m-8-8 8 8 8-8", stroke: "onTertiary", strokeWidth: 5 },
     GROUND,
   ],
   storm: [SKY, ...MOUNTAINS, CLOUD, { d: "M58 54l-10 18h8l-3 16 15-22h-8l5-12z", fill: "tertiary" }, GROUND],

@@ -171,3 +171,28 @@ CREATE TABLE `summit` (
 	`ele_m` real,
 	`note` text NOT NULL
 );
+--> statement-breakpoint
+CREATE TABLE `cloud_attachment` (
+	`type` text NOT NULL,
+	`id` text NOT NULL,
+	`is_complete` integer NOT NULL,
+	PRIMARY KEY(`type`, `id`)
+);
+--> statement-breakpoint
+CREATE TABLE `cloud_file` (
+	`name` text PRIMARY KEY NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`record_count` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `cloud_record` (
+	`type` text NOT NULL,
+	`id` text NOT NULL,
+	`file_name` text NOT NULL,
+	`updated_at` integer NOT NULL,
+	`updated_by` text NOT NULL,
+	`pending_entry` text,
+	PRIMARY KEY(`type`, `id`)
+);
+--> statement-breakpoint
+CREATE INDEX `cloud_record_file_index` ON `cloud_record` (`file_name`);

@@ -1,4 +1,5 @@
 export { archive } from "./archive";
+export { backup } from "./backup";
 export { collection } from "./collection";
 export { common } from "./common";
 export { community } from "./community";
@@ -12,4 +13,5 @@ export { plan } from "./plan";
 export { recording } from "./recording";
 export { settings } from "./settings";
 export { summit } from "./summit";
+export { sync } from "./sync";
 export { zones } from "./zones";

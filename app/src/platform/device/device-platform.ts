@@ -1,9 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
 import { Paths } from "expo-file-system";
+// Unlike React Native's own fetch, Expo's can be told not to follow redirects.
+import { fetch as expoFetch } from "expo/fetch";
 import { Linking } from "react-native";
 
 import type { Platform } from "@/platform/platform";
+import { createWebDavProvider } from "@/platform/webdav/webdav-provider";
 
 import { openExpoDatabase } from "./expo-database";
 import { expoDocumentPicker } from "./expo-document-picker";
@@ -11,6 +14,7 @@ import { ExpoFileStorage } from "./expo-file-storage";
 import { expoLocationProvider } from "./expo-location-provider";
 import { createExpoNotifier } from "./expo-notifier";
 import { expoPhotoPicker } from "./expo-photo-picker";
+import { expoSecretStorage } from "./expo-secret-storage";
 import { expoSharing } from "./expo-sharing";
 import { LinkingIncomingFiles } from "./linking-incoming-files";
 import { NativeDatePicker } from "./native-date-picker";
@@ -33,6 +37,8 @@ export function createDevicePlatform(apiUrl: string | undefined): Platform {
 
     openDatabase: openExpoDatabase,
     settingsStorage: AsyncStorage,
+    secretStorage: expoSecretStorage,
+    cloudProvider: createWebDavProvider(expoFetch as typeof fetch),
 
     documents: new ExpoFileStorage(Paths.document),
     cache: new ExpoFileStorage(Paths.cache),

@@ -26,6 +26,8 @@ const settingsSchema: z.ZodType<Settings> = z.object({
     .nullable()
     .catch(null),
   hasAcceptedSafetyNotice: z.boolean().catch(false),
+  isSyncEnabled: z.boolean().catch(false),
+  lastSyncAt: z.int().nullable().catch(null),
 });
 
 export const settingsAtom = atom<Settings>(settingsSchema.parse({}));
