@@ -3,6 +3,7 @@ import createClient, { type Client } from "openapi-fetch";
 import { SECOND_MS } from "@/constants/time";
 import type { ApiErrorBody } from "@/types/api";
 import type { paths } from "@/types/api-schema";
+import { runWithTimeout } from "@/utils/request/timeout";
 
 const DEFAULT_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -43,13 +44,12 @@ export async function sendRequest<Data>(
   call: (client: Client<paths>, signal: AbortSignal) => Promise<{ data?: Data; error?: unknown; response: Response }>,
   { signal, timeoutMs = DEFAULT_TIMEOUT_MS }: RequestOptions = {},
 ): Promise<Data> {
-  const controller = new AbortController();
-  const abortRequest = (): void => controller.abort();
-  const timer = setTimeout(abortRequest, timeoutMs);
-  if (signal?.aborted) abortRequest();
-  signal?.addEventListener("abort", abortRequest);
   try {
-    const { data, error, response } = await call(api.client, controller.signal);
+    const { data, error, response } = await runWithTimeout(
+      (callSignal) => call(api.client, callSignal),
+      timeoutMs,
+      signal,
+    );
     if (response.ok) return data as Data;
     if (isErrorBody(error)) throw new ApiError(error, response.headers);
     throw new Error(`Unexpected response with status ${response.status}.`);
@@ -57,9 +57,6 @@ export async function sendRequest<Data>(
     if (error instanceof ApiError || signal?.aborted) throw error;
     api.onConnectionFailure();
     throw new ConnectionError("The server did not answer.", { cause: error });
-  } finally {
-    clearTimeout(timer);
-    signal?.removeEventListener("abort", abortRequest);
   }
 }
 

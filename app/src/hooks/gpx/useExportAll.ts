@@ -1,8 +1,8 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { queryKeys } from "@/constants/query-keys";
 import { listExportableHikes } from "@/db/export-repository";
+import { useCancellableTask } from "@/hooks/app/useCancellableTask";
 import { useServiceContext } from "@/hooks/app/useServiceContext";
 import { useToast } from "@/hooks/app/useToast";
 import { useRecordQuery } from "@/hooks/records/useRecordQuery";
@@ -22,23 +22,18 @@ export function useExportAll(): ExportAll {
   const showToast = useToast();
   const { t } = useTranslation();
   const hikeCount = useRecordQuery(queryKeys.exportableHikeCount, (db) => listExportableHikes(db).length).data ?? 0;
-  const [controller, setController] = useState<AbortController | null>(null);
-  const [fraction, setFraction] = useState(0);
+  const { fraction, runTask, cancelTask } = useCancellableTask();
 
   async function startExport(): Promise<void> {
-    const newController = new AbortController();
-    setController(newController);
-    setFraction(0);
     try {
-      const { zipPath, missingCount } = await createHikeArchive(context, newController.signal, setFraction).finally(
-        () => setController(null),
-      );
-      await context.platform.sharing.shareFile(zipPath, "zip");
-      if (missingCount > 0) showToast(t("gpx.export.missing", { count: missingCount }));
+      const archive = await runTask((signal, onProgress) => createHikeArchive(context, signal, onProgress));
+      if (!archive) return;
+      await context.platform.sharing.shareFile(archive.zipPath, "zip");
+      if (archive.missingCount > 0) showToast(t("gpx.export.missing", { count: archive.missingCount }));
     } catch {
-      if (!newController.signal.aborted) showToast(t("gpx.export.failed"));
+      showToast(t("gpx.export.failed"));
     }
   }
 
-  return { hikeCount, fraction: controller && fraction, startExport, cancelExport: () => controller?.abort() };
+  return { hikeCount, fraction, startExport, cancelExport: cancelTask };
 }

@@ -45,7 +45,7 @@ export const backup = {
     notBackup: {
       title: "Not a readable backup",
       message:
-        "This file is no Cairnbook backup, or it was not copied completely. For GPX files, use Import GPX in the Archive.",
+        "This file is not a Cairnbook backup, or it was not copied completely. For GPX files, use Import GPX in the Archive.",
     },
     damagedBackup: {
       title: "The backup is damaged",

@@ -35,8 +35,10 @@ export function removeAccount(context: ServiceContext): Promise<void> {
 export async function enableSync(context: ServiceContext): Promise<void> {
   // A run that is still ending after `disableSync` would discard the request.
   await abortSync(context);
-  await updateSettings(context, { isSyncEnabled: true });
+  // Awaiting it first would show the status "idle" before any sync has run.
+  const settingsUpdate = updateSettings(context, { isSyncEnabled: true });
   void requestSync(context);
+  await settingsUpdate;
 }
 
 export async function disableSync(context: ServiceContext): Promise<void> {

@@ -30,7 +30,6 @@ function createProvider(answerRequest) {
     const [status, body] = typeof answer === "number" ? [answer, ""] : [207, answer];
     return {
       status,
-      ok: status >= 200 && status < 300,
       arrayBuffer: async () => new TextEncoder().encode(body).buffer,
     };
   });
