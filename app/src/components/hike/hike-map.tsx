@@ -6,7 +6,7 @@ import type { LatLon, Track } from "@/types/geo";
 import type { MapOverlay } from "@/types/map";
 import type { IsoDate } from "@/types/records";
 import { fitPoints } from "@/utils/geo/camera";
-import { createDotOverlay } from "@/utils/map-style/dot-overlay";
+import { createDotOverlay, createScrubOverlay } from "@/utils/map-style/dot-overlay";
 import { createIconOverlay } from "@/utils/map-style/icon-overlay";
 import type { LocatedPhoto } from "@/utils/photo/position";
 
@@ -37,10 +37,7 @@ export function HikeMap({ track, trackOverlay, date, photos, scrubbedPosition }:
       ),
     [photos],
   );
-  const scrubOverlay = useMemo(
-    () => createDotOverlay("scrub", scrubbedPosition ? [{ ...scrubbedPosition, color: OVERLAY_COLORS.position }] : []),
-    [scrubbedPosition],
-  );
+  const scrubOverlay = useMemo(() => createScrubOverlay(scrubbedPosition), [scrubbedPosition]);
   return (
     <MapHeader
       initialCamera={camera}
