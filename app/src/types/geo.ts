@@ -13,6 +13,9 @@ export interface TrackPoint extends LatLonEle {
   t: number | null;
 }
 
+/** A track point, or a route point, which has no time. */
+export type LinePoint = LatLonEle & Partial<Pick<TrackPoint, "t">>;
+
 /** Points recorded without interruption. */
 export type TrackSegment = TrackPoint[];
 

@@ -1,6 +1,6 @@
 import { escapeUTF8 } from "entities";
 
-import type { LatLonEle } from "@/types/geo";
+import type { LinePoint } from "@/types/geo";
 
 const COORDINATE_DECIMALS = 7;
 const ELEVATION_DECIMALS = 2;
@@ -11,15 +11,12 @@ const FORBIDDEN_CHARACTER_PATTERN = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}
 /** Readers trim a value and turn a carriage return into a line feed, unless these are written as references. */
 const FRAGILE_WHITESPACE_PATTERN = /^\s|\s$|\r/g;
 
-/** A track point, or a route point, which has no time. */
-type ExportedPoint = LatLonEle & { t?: number | null };
-
 export interface GpxContent {
   name: string;
   notes?: string;
   /** Written to the metadata, where it dates a track without times. */
   startedAt?: number;
-  segments: ExportedPoint[][];
+  segments: LinePoint[][];
 }
 
 /** Writes a GPX 1.1 document with one track. */
@@ -36,7 +33,7 @@ export function writeGpx({ name, notes, startedAt, segments }: GpxContent): stri
   ].join("\n");
 }
 
-function formatPoint({ lat, lon, ele, t }: ExportedPoint): string {
+function formatPoint({ lat, lon, ele, t }: LinePoint): string {
   const position = `lat="${lat.toFixed(COORDINATE_DECIMALS)}" lon="${lon.toFixed(COORDINATE_DECIMALS)}"`;
   const elevation = ele === null ? "" : `<ele>${ele.toFixed(ELEVATION_DECIMALS)}</ele>`;
   return `      <trkpt ${position}>${elevation}${formatTime(t)}</trkpt>\n`;

@@ -78,6 +78,28 @@ describe("time", () => {
     expect(calculateStatistics(track)).toMatchObject({ movingTimeS: 120, totalTimeS: 660 });
   });
 
+  it.each([
+    ["future", 900],
+    ["past", -900],
+  ])("keeps counting after one time in the %s", (_name, errorS) => {
+    const [points] = createTimedWalk((timeS) => timeS, 3600);
+    points[360].t += errorS * 1000;
+
+    expect(calculateStatistics([points]).movingTimeS).toBeGreaterThan(3550);
+  });
+
+  it("never gives more moving time than total time", () => {
+    const [points] = createTimedWalk((timeS) => timeS, 600);
+
+    expect(calculateStatistics([points, points])).toMatchObject({ movingTimeS: 600, totalTimeS: 600 });
+  });
+
+  it("is null if only a few points have a time", () => {
+    const points = [0, null, null, null, 90_000].map((timeS, index) => createPoint(index * 100, 0, null, timeS));
+
+    expect(calculateStatistics([points])).toMatchObject({ movingTimeS: null, totalTimeS: null });
+  });
+
   it("is null without timestamps", () => {
     expect(calculateStatistics(createClimb([1, 2]))).toMatchObject({ movingTimeS: null, totalTimeS: null });
   });
