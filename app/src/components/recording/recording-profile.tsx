@@ -13,6 +13,6 @@ interface Props {
 /** The profile of the bound route, or of the track so far, with the hiker's position. */
 export function RecordingProfile({ recording }: Props): ReactElement {
   const lines = useAtomValue(profileLinesAtom);
-  const positionDistanceM = useAtomValue(routeProgressAtom)?.completedM ?? recording.statistics.distanceM;
+  const positionDistanceM = useAtomValue(routeProgressAtom)?.routeDistanceM ?? recording.statistics.distanceM;
   return <ElevationProfile lines={lines} height={SIZE.compactChart} positionDistanceM={positionDistanceM} />;
 }
