@@ -44,8 +44,9 @@ export function listAlerts(sources: AlertSources): RecordingAlert[] {
 }
 
 /** Equal for as long as the alert's cause lasts. */
-export function getAlertId({ kind, raisedAt }: RecordingAlert): string {
-  return `${kind}:${raisedAt ?? ""}`;
+export function getAlertId(alert: RecordingAlert): string {
+  const causes = alert.kind === "zones" ? alert.zones.map((zone) => zone.id).sort() : [alert.raisedAt];
+  return [alert.kind, ...causes].join(":");
 }
 
 function listTrackingAlerts({ access, hasTrackingFailed }: AlertSources): RecordingAlert[] {
@@ -59,9 +60,9 @@ function listHazardAlerts({ recording, time, weatherOn, isOnline }: AlertSources
   const { offRoute, weather } = recording;
   const alerts: (RecordingAlert & { raisedAt: number })[] = [];
   const lastActiveAt = getLastActiveTime(recording);
-  // Without a signal, the way back to the route is not known.
+  // Without a recent sample, the way back to the route is not known.
   if (time - lastActiveAt > MAX_SAMPLE_AGE_MS) alerts.push({ kind: "noSignal", raisedAt: lastActiveAt });
-  else if (offRoute.alert) alerts.push({ kind: "offRoute", ...offRoute.alert });
+  else if (offRoute.alert && recording.lastSampleAt !== null) alerts.push({ kind: "offRoute", ...offRoute.alert });
   if (weatherOn && isOnline && weather.raisedAt !== null && weather.warnings.length > 0) {
     alerts.push({ kind: "weather", raisedAt: weather.raisedAt, warnings: weather.warnings });
   }

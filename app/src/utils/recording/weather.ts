@@ -49,7 +49,7 @@ export function isWeatherDue({ requestedAt, updatedAt }: WeatherState, time: num
   return isOlder(updatedAt, UPDATE_INTERVAL_MS) && isOlder(requestedAt, RETRY_INTERVAL_MS);
 }
 
-/** A condition for which `forecast` has no value keeps its warning, and the update counts as failed. */
+/** A condition that missing values cannot rule out keeps its warning, and the update counts as failed. */
 export function applyForecast(state: WeatherState, forecast: WeatherForecast, time: number): WeatherState {
   const next: WeatherState = { ...state, hasFailed: false, warnings: [], credit: forecast.credit };
   for (const [condition, testHour] of CONDITION_TESTS) {
@@ -59,7 +59,7 @@ export function applyForecast(state: WeatherState, forecast: WeatherForecast, ti
       const gustsKmh = Math.max(...hours.map((hour) => hour.windGustsKmh ?? 0));
       next.warnings.push({ condition, startsAt: Date.parse(hours[0].startsAt), gustsKmh });
       if (!previousWarning) next.raisedAt = time;
-    } else if (forecast.hours.every((hour) => testHour(hour) === null)) {
+    } else if (forecast.hours.length === 0 || forecast.hours.some((hour) => testHour(hour) === null)) {
       next.hasFailed = true;
       if (previousWarning) next.warnings.push(previousWarning);
     }

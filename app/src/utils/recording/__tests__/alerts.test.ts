@@ -5,7 +5,7 @@ import { createForecast } from "@/test/fixtures/recording";
 import { getFormatter } from "@/utils/format/formatter";
 
 import { describeAlert } from "../alert-text";
-import { listAlerts } from "../alerts";
+import { getAlertId, listAlerts } from "../alerts";
 import { createRecording } from "../recording";
 import { applyForecast, NO_WEATHER } from "../weather";
 
@@ -71,4 +71,14 @@ it("lists a new hazard before an older one", () => {
 
 it("lists no hazard while paused", () => {
   expect(listTitles({ recording: { status: "paused", offRoute: OFF_ROUTE, weather: STORM } })).toEqual([]);
+});
+
+it("does not show the way back from before a pause", () => {
+  expect(listTitles({ recording: { offRoute: OFF_ROUTE, lastSampleAt: null } })).toEqual(["Looking for GPS…"]);
+});
+
+it("gives the zone alert a new id when a further zone is found, so that a dismissal does not hide it", () => {
+  const zones = [createZone(), createZone({ id: "closure/2" })];
+
+  expect(getAlertId({ kind: "zones", zones })).not.toBe(getAlertId({ kind: "zones", zones: zones.slice(0, 1) }));
 });

@@ -30,3 +30,10 @@ it("does not take missing values for an all-clear", () => {
 
   expect(state).toEqual({ ...stormy, hasFailed: true });
 });
+
+it.each([
+  ["a value missing in its later hours", createForecast({ hasThunderstorm: null }, 1)],
+  ["no hours", { ...createForecast(), hours: [] }],
+])("counts a calm forecast with %s as a failed update", (_name, forecast) => {
+  expect(applyForecast(NO_WEATHER, forecast, START_TIME)).toMatchObject({ hasFailed: true, updatedAt: null });
+});
