@@ -16,12 +16,16 @@ test("first launch, Settings and About", async ({ page }) => {
   await captureScreen(page, "settings-about-credits");
 });
 
-test("a database that cannot be opened", async ({ page }) => {
-  await page.addInitScript(() => {
-    indexedDB.open = () => {
-      throw new Error("Storage is unavailable.");
-    };
+test.describe("a database that cannot be opened", () => {
+  test.use({ expectedConsoleError: /Storage is unavailable/ });
+
+  test("the start-up error", async ({ page }) => {
+    await page.addInitScript(() => {
+      indexedDB.open = () => {
+        throw new Error("Storage is unavailable.");
+      };
+    });
+    await launchApp(page);
+    await captureScreen(page, "startup-error");
   });
-  await launchApp(page);
-  await captureScreen(page, "startup-error");
 });

@@ -61,7 +61,7 @@ async function setLocale(page: Page, locale: string): Promise<void> {
 /** A browser has no system text size, so a style sheet scales the inline sizes of the text variants. */
 async function setFontScale(page: Page, fontScale: number): Promise<void> {
   const createRule = (property: string, size: number): string =>
-    `[style*="Inter"][style*="${property}: ${size}px"] { ${property}: ${size * fontScale}px !important; }`;
+    `[style*="Inter"][style*="${property}: ${size}px"]:not([role=tab] *) { ${property}: ${size * fontScale}px !important; }`;
   const rules = Object.values(TEXT_VARIANTS).flatMap((variant) => [
     createRule("font-size", variant.fontSize),
     "lineHeight" in variant ? createRule("line-height", variant.lineHeight) : "",

@@ -27,6 +27,8 @@ export function TabNavigator(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
+        // Five enlarged labels do not fit side by side. iOS shows them enlarged on a long press.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: "below-icon",
         tabBarLabelStyle: { ...TEXT_VARIANTS.caption, fontWeight: "normal" },
         tabBarStyle: { height: SIZE.tabBar + insets.bottom },
