@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { queryKeys } from "@/constants/query-keys";
 import { DAY_MS } from "@/constants/time";
 
 import { API_URL } from "../support/addresses";
@@ -16,6 +17,7 @@ import {
 } from "../support/offline";
 import { PLACES } from "../support/places";
 import { planRoute } from "../support/plan";
+import { captureQueryStates } from "../support/query-states";
 import { captureScreen } from "../support/screenshots";
 
 test.use({ expectedConsoleError: FAILED_REQUEST_MESSAGE });
@@ -83,6 +85,7 @@ test("the Offline areas screen", async ({ page }) => {
   await launchApp(page);
   await openOfflineAreas(page);
   await captureScreen(page, "offline-areas-empty");
+  await captureQueryStates(page, "offline-areas", queryKeys.offline);
   await chooseArea(page, PLACES.easyPeak);
   await pressButton(page, "Download");
   await listAreaCards(page, "Ready").click();

@@ -1,7 +1,7 @@
 import type { ReactElement, RefObject } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Notice, type NoticeProps } from "@/components/status/notice";
+import { Notice } from "@/components/status/notice";
 import { MAP_ZOOM, NO_PADDING } from "@/constants/map";
 import { useViewportData } from "@/hooks/map-data/useViewportData";
 import { useCoverage } from "@/hooks/map/useCoverage";
@@ -11,7 +11,6 @@ import { useSetting } from "@/hooks/settings/useSetting";
 import type { MapViewHandle } from "@/platform/map-view";
 import { findWorstFreshness } from "@/services/map-data/cell-cache";
 import { POIS, ZONES } from "@/services/map-data/datasets";
-import type { BoundingBox } from "@/types/geo";
 import type { MapViewport } from "@/types/map";
 import { findNearestBounds, intersectsBounds } from "@/utils/geo/bounds";
 
@@ -30,42 +29,17 @@ export function MapStatus({ mapRef, viewport }: Props): ReactElement | null {
   const zones = useViewportData(ZONES, viewport);
   const pois = useViewportData(POIS, viewport);
 
-  function isOutside(boxes: BoundingBox[]): boolean {
-    return !boxes.some((bounds) => intersectsBounds(bounds, viewport.bounds));
-  }
-
-  function createMoveAction(boxes: BoundingBox[]): NoticeProps["action"] {
-    const bounds = findNearestBounds(boxes, viewport.center);
-    return (
-      bounds && {
-        label: t("map.status.showCoverage"),
-        onPress: () => mapRef.current?.moveCamera({ bounds, padding: NO_PADDING }),
-      }
-    );
-  }
-
-  if (offlineCoverage && isOutside(offlineCoverage)) {
-    return (
-      <Notice
-        isFloating
-        tone="warning"
-        icon="download-off-outline"
-        title={t("offline.map.outsideTitle")}
-        message={t("offline.map.outsideMessage")}
-        action={createMoveAction(offlineCoverage)}
-      />
-    );
-  }
-  if (coverage && isOutside(coverage)) {
-    return (
-      <Notice
-        isFloating
-        tone="warning"
-        icon="map-marker-off-outline"
-        title={t("map.status.outsideCoverage")}
-        action={createMoveAction(coverage)}
-      />
-    );
+  const availableBoxes = offlineCoverage ?? coverage;
+  if (availableBoxes && !availableBoxes.some((bounds) => intersectsBounds(bounds, viewport.bounds))) {
+    const bounds = findNearestBounds(availableBoxes, viewport.center);
+    const action = bounds && {
+      label: t("map.status.showCoverage"),
+      onPress: () => mapRef.current?.moveCamera({ bounds, padding: NO_PADDING }),
+    };
+    const texts = offlineCoverage
+      ? { title: t("offline.map.outsideTitle"), message: t("offline.map.outsideMessage") }
+      : { title: t("map.status.outsideCoverage") };
+    return <Notice isFloating tone="warning" icon="map-marker-off-outline" {...texts} action={action} />;
   }
   if (viewport.zoom < MAP_ZOOM.mapData) {
     return isZoneLayerOn ? (

@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/display/text";
 import { Button } from "@/components/form/button";
-import { ProgressBar } from "@/components/status/progress-bar";
 import { SPACING } from "@/constants/dimensions";
 import { useIsOnline } from "@/hooks/connection/useIsOnline";
 import { useAreaMutation } from "@/hooks/offline/useAreaMutation";
@@ -14,6 +13,8 @@ import { downloadProgressAtom } from "@/services/offline/download-queue";
 import { cancelDownload } from "@/services/offline/offline-areas";
 import type { OfflineArea } from "@/types/offline";
 import { isDownloaded } from "@/utils/offline/area-bounds";
+
+import { DownloadProgressBar } from "./download-progress-bar";
 
 interface Props {
   /** A queued or downloading area. */
@@ -47,7 +48,7 @@ export function DownloadProgress({ area }: Props): ReactElement {
             </Text>
           )}
         </View>
-        {isActive && <ProgressBar fraction={fraction} label={area.name} />}
+        {isActive && <DownloadProgressBar fraction={fraction} label={area.name} />}
       </View>
       <Button
         variant="text"
