@@ -33,10 +33,9 @@ export class SimulatedLocationProvider implements LocationProvider {
     const lastFix = batch.at(-1);
     if (!lastFix) return;
     const { lat, lon, accuracyM } = lastFix;
-    const hasChanged = lat !== this.position?.lat || lon !== this.position.lon || accuracyM !== this.position.accuracyM;
     this.position = { lat, lon, accuracyM };
     if (!this.hasAccess()) return;
-    if (hasChanged) this.listeners.forEach((listener) => listener({ lat, lon, accuracyM }));
+    this.listeners.forEach((listener) => listener({ lat, lon, accuracyM }));
     if (this.isTracking) await this.taskHandler?.(batch);
   }
 

@@ -2,8 +2,7 @@
 import { atom } from "jotai";
 
 import { boundRouteAtom, liveTrackAtom, recordingAtom } from "@/services/recording/recording-store";
-import { createRouteOverlay, createTrackOverlay } from "@/utils/map-style/line-overlays";
-import { createTrackTailOverlay } from "@/utils/map-style/track-tail-overlay";
+import { createRouteOverlay, createTrackOverlay, createTrackTailOverlay } from "@/utils/map-style/line-overlays";
 import { listTailSegments, splitIntoSegments } from "@/utils/recording/live-track";
 import { readProgress } from "@/utils/recording/route-progress";
 

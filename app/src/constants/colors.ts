@@ -120,6 +120,7 @@ export const OVERLAY_COLORS = {
   track: "#C45C26",
   start: "#22683C",
   position: "#1A73E8",
+  stalePosition: "#80868B",
   summit: LIGHT_COLORS.tertiary,
   casing: "#FFFFFF",
   text: LIGHT_COLORS.onSurface,

@@ -7,3 +7,5 @@ export const GRADES: Grade[] = ["T1", "T2", "T3", "T4", "T5", "T6"];
 export const ASSUMED_GRADE: Grade = "T2";
 
 export const DEFAULT_MAX_GRADE: Grade = "T3";
+
+export const ALPINE_GRADES: Grade[] = ["T4", "T5", "T6"];

@@ -5,6 +5,9 @@ export const MAX_SEARCH_LENGTH = 100;
 
 export const OFF_ROUTE_THRESHOLD_M = { min: 50, max: 200, default: 100 } as const;
 
+/** An older position means that the signal is lost. */
+export const MAX_POSITION_AGE_MS = 60_000;
+
 export const MAX_WAYPOINT_COUNT = 50;
 export const MAX_ROUTE_DISTANCE_M = 300_000;
 

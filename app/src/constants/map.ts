@@ -13,6 +13,9 @@ export const MAP_ZOOM = {
 /** The highest zoom at which the server has each tile layer. */
 export const MAX_TILE_ZOOM = { base: 14, terrain: 13, slope: 14 } as const;
 
+/** In dp. With the size of an icon or a line, this makes a touch target of about 48 dp. */
+export const MAP_TAP_RADIUS = 16;
+
 export const CAMERA_ANIMATION_MS = 500;
 
 export const NO_PADDING: EdgePadding = { top: 0, right: 0, bottom: 0, left: 0 };

@@ -2,6 +2,7 @@ import type { RouteRequest } from "@/types/api";
 import type { ArchiveFilter } from "@/types/archive";
 import type { BoundingBox } from "@/types/geo";
 import type { GridCell } from "@/types/map-data";
+import type { IsoDate } from "@/types/records";
 
 /** Prefix of every query on the user's records; any edit or sync invalidates them all. */
 const records = ["records"] as const;
@@ -37,6 +38,13 @@ export const queryKeys = {
   routes: [...records, "routes"],
   route: (routeId: string | null) => [...records, "route", routeId],
 
+  routeRestrictions: (routeId: string, updatedAt: number, date: IsoDate) => [
+    ...mapData,
+    "routeRestrictions",
+    routeId,
+    updatedAt,
+    date,
+  ],
   hike: (hikeId: string) => [...records, "hike", hikeId],
   track: (hikeId?: string, hasTrack?: boolean) => ["track", hikeId, hasTrack],
   archivePages: (filter: ArchiveFilter) => [...records, "archivePages", filter],

@@ -30,7 +30,7 @@ export function updateRoute(db: Database, routeId: string, changes: Partial<Unst
   updateRecords(db, plannedRoutes, eq(plannedRoutes.id, routeId), changes);
 }
 
-/** Sets no new `updatedAt`: each device derives the hits, and opening a route must not win over an edit elsewhere. */
+/** Sets no new `updatedAt`: each device derives the hits, and a check must not win over an edit elsewhere. */
 export function refreshRestrictionHits(db: Database, routeId: string, restrictionHits: string[]): void {
   db.update(plannedRoutes).set({ restrictionHits }).where(eq(plannedRoutes.id, routeId)).run();
 }

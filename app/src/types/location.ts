@@ -5,6 +5,11 @@ export interface UserPosition extends LatLon {
   accuracyM: number;
 }
 
+export interface LivePosition extends UserPosition {
+  /** Whether the updates have stopped, so that the user may be elsewhere by now. */
+  isStale: boolean;
+}
+
 /** A measurement as the location task delivers it. */
 export interface LocationFix extends UserPosition {
   t: number;

@@ -7,6 +7,7 @@ import type { EditResults } from "@/hooks/import/useImportSession";
 import { useFormatter } from "@/hooks/settings/useFormatter";
 import { deselectAll, selectAll, setAllTargets } from "@/services/import/file-results";
 import type { ImportCandidate } from "@/services/import/import-types";
+import { sumValues } from "@/utils/array/arrays";
 
 import { TargetControl } from "./target-control";
 
@@ -19,8 +20,8 @@ export function BatchSummary({ candidates, onEdit }: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const selectedStatistics = candidates.filter(({ isSelected }) => isSelected).map(({ statistics }) => statistics);
-  const distanceM = sumValues(selectedStatistics.map((statistics) => statistics.distanceM));
-  const ascentM = sumValues(selectedStatistics.flatMap((statistics) => statistics.ascentM ?? []));
+  const distanceM = sumKnownValues(selectedStatistics.map((statistics) => statistics.distanceM));
+  const ascentM = sumKnownValues(selectedStatistics.map((statistics) => statistics.ascentM));
   const action = candidates.some(({ isSelected, duplicate }) => !isSelected && !duplicate)
     ? { label: t("gpx.batch.selectAll"), onPress: () => onEdit(selectAll) }
     : {
@@ -50,6 +51,6 @@ export function BatchSummary({ candidates, onEdit }: Props): ReactElement {
   );
 }
 
-function sumValues(values: number[]): number | null {
-  return values.length > 0 ? values.reduce((sum, value) => sum + value) : null;
+function sumKnownValues(values: (number | null)[]): number | null {
+  return values.some((value) => value !== null) ? sumValues(values, (value) => value ?? 0) : null;
 }

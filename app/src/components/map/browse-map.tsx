@@ -1,12 +1,14 @@
 import { useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { IconButtonProps } from "@/components/form/icon-button";
 import { DownloadSheet } from "@/components/offline/download-sheet";
 import { RecordingControls } from "@/components/recording/recording-controls";
 import { RecordingNotices } from "@/components/recording/recording-notices";
 import { ZoneSheet } from "@/components/zones/zone-sheet";
+import { SPACING } from "@/constants/dimensions";
 import { MAP_ZOOM } from "@/constants/map";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { useLayoutSize } from "@/hooks/app/useLayoutSize";
@@ -42,6 +44,8 @@ export function BrowseMap({ initialCamera }: Props): ReactElement {
 
   const isRecording = useIsRecording();
   const recordingOverlays = useRecordingOverlays();
+  const noticesSize = useLayoutSize();
+  const topInset = useSafeAreaInsets().top + SPACING.md + noticesSize.height;
   const controlsSize = useLayoutSize();
   const bottomInset = isRecording ? controlsSize.height : 0;
 
@@ -59,6 +63,7 @@ export function BrowseMap({ initialCamera }: Props): ReactElement {
   const { isFollowing, startFollowing, stopFollowing } = useFollowPosition(mapRef, {
     position,
     zoom,
+    topInset,
     bottomInset,
     isRecording,
   });
@@ -89,6 +94,7 @@ export function BrowseMap({ initialCamera }: Props): ReactElement {
             ? { icon: "crosshairs-gps", color: "primary", label: t("map.stopFollowing"), onPress: stopFollowing }
             : { icon: "crosshairs", label: t("map.recenter"), onPress: recenterMap },
         ]}
+        onNoticesLayout={noticesSize.onLayout}
         onPress={selectAt}
         onGestureStart={stopFollowing}
         onViewportChange={handleViewportChange}
@@ -96,7 +102,7 @@ export function BrowseMap({ initialCamera }: Props): ReactElement {
       <View onLayout={controlsSize.onLayout} style={styles.controls}>
         <RecordingControls />
       </View>
-      {poi && <PoiSheet poi={poi} userPosition={position} onClose={clearSelection} />}
+      {poi && <PoiSheet poi={poi} userPosition={position?.isStale ? null : position} onClose={clearSelection} />}
       {zones.length > 0 && <ZoneSheet zones={zones} date={getToday()} onClose={clearSelection} />}
       {downloadBounds && (
         <DownloadSheet

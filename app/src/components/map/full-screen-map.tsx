@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { useState, type ReactElement, type ReactNode, type RefObject } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { IconButtonProps } from "@/components/form/icon-button";
@@ -21,6 +21,8 @@ interface Props extends Omit<TopoMapProps, "ref" | "isInteractive"> {
   onBack?(): void;
   /** Floating notices, between Back and the buttons on the right. */
   notices?: ReactNode;
+  /** Reports the size of all that floats there, including the offline strip and the slope legend. */
+  onNoticesLayout?(event: LayoutChangeEvent): void;
   /** Below the layers button, top right. */
   topButtons?: IconButtonProps[];
   /** Bottom right, above `bottomInset`. */
@@ -37,6 +39,7 @@ export function FullScreenMap({
   mapRef,
   onBack,
   notices,
+  onNoticesLayout,
   topButtons = [],
   bottomButtons = [],
   onViewportChange,
@@ -62,7 +65,7 @@ export function FullScreenMap({
       {children}
       <View style={[styles.topRow, { top: insets.top + SPACING.md }]}>
         {onBack && <MapButton icon="arrow-left" label={t("common.actions.back")} onPress={onBack} />}
-        <View style={[styles.column, styles.notices]}>
+        <View testID="map-notices" onLayout={onNoticesLayout} style={[styles.column, styles.notices]}>
           <OfflineStrip isFloating />
           {notices}
           <SlopeLegend />

@@ -46,9 +46,10 @@ export function MapStatus({ mapRef, viewport }: Props): ReactElement | null {
       <Notice isFloating tone="neutral" icon="magnify-plus-outline" message={t("map.status.zoomIn")} />
     ) : null;
   }
-  if (!zones || !pois) return null;
+  if (!zones.freshness)
+    return <Notice isFloating tone="neutral" icon="shield-search" message={t("zones.check.checking")} />;
 
-  const freshness = findWorstFreshness([zones.freshness, pois.freshness]);
+  const freshness = pois.freshness ? findWorstFreshness([zones.freshness, pois.freshness]) : zones.freshness;
   if (freshness.state === "unchecked") {
     const title = t(zones.freshness.state === "unchecked" ? "zones.check.unchecked" : "map.status.poisUnchecked");
     return <Notice isFloating tone="warning" icon="help-circle-outline" title={title} />;

@@ -5,13 +5,13 @@ import { MAP_ICONS } from "@/assets/map-icons";
 import { SPACING } from "@/constants/dimensions";
 import { MAP_COLORS } from "@/constants/map-colors";
 import { useServiceContext } from "@/hooks/app/useServiceContext";
+import { useToday } from "@/hooks/app/useToday";
 import { useMapDataOverlays } from "@/hooks/map/useMapDataOverlays";
 import { useMapStyle } from "@/hooks/map/useMapStyle";
 import { useCoverageMask } from "@/hooks/offline/useCoverageMask";
 import type { MapViewHandle, MapViewProps } from "@/platform/map-view";
 import type { MapOverlay, MapViewport } from "@/types/map";
 import type { IsoDate } from "@/types/records";
-import { getToday } from "@/utils/date/local-date";
 
 import { MapCaption } from "./map-caption";
 
@@ -35,7 +35,7 @@ export interface TopoMapProps extends Pick<
 export function TopoMap({
   lineOverlays = [],
   markerOverlays = [],
-  zoneDate = getToday(),
+  zoneDate,
   bottomInset = 0,
   isInteractive = true,
   onViewportChange,
@@ -45,7 +45,8 @@ export function TopoMap({
   const mapStyle = useMapStyle();
   const coverageMask = useCoverageMask();
   const [viewport, setViewport] = useState<MapViewport | null>(null);
-  const { zones, pois } = useMapDataOverlays(viewport, zoneDate);
+  const today = useToday();
+  const { zones, pois } = useMapDataOverlays(viewport, zoneDate ?? today);
 
   function handleViewportChange(nextViewport: MapViewport): void {
     setViewport(nextViewport);

@@ -20,7 +20,7 @@ export function PeakDataAge({ hike }: Props): ReactElement | null {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const cells = useIsOnline() ? [] : listCellsAlongLines(listPreviewLines([hike]), 0);
-  const freshness = useMapData(POIS, cells).data?.freshness;
+  const { freshness } = useMapData(POIS, cells);
   if (freshness?.state !== "cached") return null;
   const date = formatter.formatDate(toLocalDate(freshness.checkedAt));
   return <Notice tone="neutral" icon="history" message={t("offline.peakDataAge", { date })} />;

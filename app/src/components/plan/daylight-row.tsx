@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListRow, type ListRowProps } from "@/components/layout/list-row";
+import { useCurrentMinute } from "@/hooks/app/useCurrentMinute";
 import { useFormatter } from "@/hooks/settings/useFormatter";
 import type { RouteLine } from "@/types/plan";
 import type { IsoDate } from "@/types/records";
@@ -14,8 +15,9 @@ interface Props {
   date: IsoDate;
 }
 
-const APPEARANCES: Record<Daylight["state"], Pick<ListRowProps, "icon" | "tone">> = {
+const APPEARANCES: Record<Daylight["state"] | "unknownClimb", Pick<ListRowProps, "icon" | "tone">> = {
   sufficient: { icon: "weather-sunset-down", tone: "info" },
+  unknownClimb: { icon: "weather-sunset-down", tone: "warning" },
   tooLate: { icon: "weather-sunset-down", tone: "warning" },
   tooLong: { icon: "weather-night", tone: "warning" },
   polarDay: { icon: "weather-sunny", tone: "info" },
@@ -26,10 +28,12 @@ const APPEARANCES: Record<Daylight["state"], Pick<ListRowProps, "icon" | "tone">
 export function DaylightRow({ route, date }: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const [now] = useState(Date.now);
+  const now = useCurrentMinute();
   const start = route.geometry[0];
   const end = route.geometry[route.geometry.length - 1];
   const daylight = calculateDaylight(end, date, estimateDuration(route), now);
+  // Without elevations the duration is a lower bound, so the latest start would be too late.
+  const state = daylight.state === "sufficient" && route.ascentM === null ? "unknownClimb" : daylight.state;
   const times = "sunset" in daylight && {
     latestStart: formatter.formatTime(daylight.latestStart, findTimeZone(start)),
     sunrise: formatter.formatTime(daylight.sunrise, findTimeZone(end)),
@@ -37,9 +41,9 @@ export function DaylightRow({ route, date }: Props): ReactElement {
   };
   return (
     <ListRow
-      {...APPEARANCES[daylight.state]}
-      title={t(`plan.daylight.${daylight.state}.title`, { ...times })}
-      description={t(`plan.daylight.${daylight.state}.description`, { ...times })}
+      {...APPEARANCES[state]}
+      title={t(`plan.daylight.${state}.title`, { ...times })}
+      description={t(`plan.daylight.${state}.description`, { ...times })}
     />
   );
 }

@@ -6,6 +6,7 @@ import { GradeBadge } from "@/components/display/grade-badge";
 import { LineThumbnail } from "@/components/display/line-thumbnail";
 import { ThumbnailCard } from "@/components/display/thumbnail-card";
 import { OfflineBadge } from "@/components/offline/offline-badge";
+import { useRouteRestrictions } from "@/hooks/plan/useRouteRestrictions";
 import type { RouteSummary } from "@/types/records";
 import { rateRoute } from "@/utils/plan/grades";
 
@@ -16,7 +17,7 @@ interface Props {
 
 export function RouteCard({ route, onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const zoneCount = route.restrictionHits.length;
+  const { zoneCount, isUnchecked } = useRouteRestrictions(route);
   return (
     <ThumbnailCard
       thumbnail={<LineThumbnail line={route.previewLine} kind="route" />}
@@ -28,6 +29,9 @@ export function RouteCard({ route, onPress }: Props): ReactElement {
       <OfflineBadge line={route.previewLine} />
       {zoneCount > 0 && (
         <Badge tone="danger" icon="alert-outline" label={t("plan.restrictionCount", { count: zoneCount })} />
+      )}
+      {zoneCount === 0 && isUnchecked && (
+        <Badge tone="warning" icon="shield-alert-outline" label={t("plan.restrictionsUnchecked")} />
       )}
     </ThumbnailCard>
   );

@@ -5,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { Sheet } from "@/components/dialog/sheet";
 import { Text } from "@/components/display/text";
 import { Button } from "@/components/form/button";
-import { RowGroup } from "@/components/layout/row-group";
 import { RouteCard } from "@/components/plan/route-card";
+import { TruncatedRows } from "@/components/plan/truncated-rows";
 import { SPACING } from "@/constants/dimensions";
 import type { RouteSummary } from "@/types/records";
 
@@ -34,13 +34,13 @@ export function StartSheet({ routes, onStart, onClose }: Props): ReactElement {
       }
     >
       <Text color="onSurfaceVariant">{t("recording.start.routeHint")}</Text>
-      <RowGroup>
+      <TruncatedRows>
         {routes.map((route) => (
           <View key={route.id} style={styles.card}>
             <RouteCard route={route} onPress={() => onStart(route.id)} />
           </View>
         ))}
-      </RowGroup>
+      </TruncatedRows>
     </Sheet>
   );
 }

@@ -15,7 +15,7 @@ export function useLocateUser(): () => Promise<UserPosition | null> {
   const askConfirmation = useConfirmation();
   const showToast = useToast();
 
-  return async () => {
+  async function locateUser(): Promise<UserPosition | null> {
     const problem = findAccessProblem(await requestForegroundAccess(context));
     if (problem === "denied" || problem === "servicesOff") {
       askConfirmation({
@@ -27,7 +27,13 @@ export function useLocateUser(): () => Promise<UserPosition | null> {
       return null;
     }
     const position = await findCurrentPosition(context);
-    if (!position) showToast(t("location.noPosition"));
-    return position;
-  };
+    return position ?? reportFailure();
+  }
+
+  function reportFailure(): null {
+    showToast(t("location.noPosition"));
+    return null;
+  }
+
+  return () => locateUser().catch(reportFailure);
 }

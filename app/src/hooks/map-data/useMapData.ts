@@ -1,19 +1,35 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
 import { queryKeys } from "@/constants/query-keys";
-import { MINUTE_MS } from "@/constants/time";
 import { useServiceContext } from "@/hooks/app/useServiceContext";
 import { loadMapData } from "@/services/map-data/cell-cache";
-import type { Dataset } from "@/services/map-data/datasets";
-import type { GridCell, MapData } from "@/types/map-data";
+import { getRefreshInterval, type Dataset } from "@/services/map-data/datasets";
+import type { Freshness, GridCell } from "@/types/map-data";
 
-/** The zones or POIs of `cells`. While other cells load, `data` is the previous result and `isPlaceholderData` is set. */
-export function useMapData<Item>(dataset: Dataset<Item>, cells: GridCell[]): UseQueryResult<MapData<Item>> {
+const NO_ITEMS: never[] = [];
+
+export interface MapDataState<Item> {
+  /** While other cells load, the items of the previous ones. */
+  items: Item[];
+  /** Null while the cells load. */
+  freshness: Freshness | null;
+  reloadCells(): void;
+}
+
+/** The zones or POIs of `cells`. */
+export function useMapData<Item>(dataset: Dataset<Item>, cells: GridCell[]): MapDataState<Item> {
   const context = useServiceContext();
-  return useQuery({
+  const { data, isError, isPlaceholderData, refetch } = useQuery({
     queryKey: queryKeys[dataset.name](cells),
     queryFn: () => loadMapData(context, dataset, cells),
     placeholderData: keepPreviousData,
-    refetchInterval: ({ state }) => (state.data?.freshness.state === "checked" ? dataset.maxAgeMs : MINUTE_MS),
+    refetchInterval: ({ state }) => getRefreshInterval(dataset, state.data?.freshness),
   });
+  const loadedFreshness = data && !isPlaceholderData ? data.freshness : null;
+
+  return {
+    items: data?.items ?? NO_ITEMS,
+    freshness: isError ? { state: "unchecked" } : loadedFreshness,
+    reloadCells: () => void refetch(),
+  };
 }

@@ -8,8 +8,7 @@ import type { LatLon } from "@/types/geo";
 import type { Freshness } from "@/types/map-data";
 import type { IsoDate } from "@/types/records";
 import { listCellsAlongLines } from "@/utils/geo/grid";
-import { findIntersectingZones } from "@/utils/zones/intersection";
-import { isZoneValidOn } from "@/utils/zones/validity";
+import { findRestrictions } from "@/utils/zones/intersection";
 
 import { useMapData } from "./useMapData";
 
@@ -26,17 +25,13 @@ export interface ZoneCheck {
 export function useZoneCheck(lines: LatLon[][], date: IsoDate): ZoneCheck {
   const context = useServiceContext();
   const cells = useMemo(() => listCellsAlongLines(lines, 0), [lines]);
-  const query = useMapData(ZONES, cells);
-  const result = query.isPlaceholderData ? undefined : query.data;
-  const zones = useMemo(() => {
-    const validZones = result?.items.filter((zone) => isZoneValidOn(zone, date)) ?? [];
-    return findIntersectingZones(validZones, lines);
-  }, [result, lines, date]);
+  const { items, freshness, reloadCells } = useMapData(ZONES, cells);
+  const zones = useMemo(() => findRestrictions(items, lines, date), [items, lines, date]);
 
   return {
     date,
     zones,
-    freshness: query.isError ? { state: "unchecked" } : (result?.freshness ?? null),
-    retry: () => void checkConnection(context).then(() => query.refetch()),
+    freshness,
+    retry: () => void checkConnection(context).then(reloadCells),
   };
 }

@@ -8,6 +8,8 @@ interface Options {
   position: LatLon | null;
   /** The map's current zoom. Following zooms in if necessary, and never out. */
   zoom: number;
+  /** Height of the status bar and the notices that cover the map's top edge. */
+  topInset: number;
   /** Height of the panel that covers the map's bottom edge. */
   bottomInset: number;
   /** Following starts by itself when this becomes true. */
@@ -23,7 +25,7 @@ interface Following {
 /** Keeps `position` in the centre of the visible part of the map. */
 export function useFollowPosition(
   mapRef: RefObject<MapViewHandle | null>,
-  { position, zoom, bottomInset, isRecording }: Options,
+  { position, zoom, topInset, bottomInset, isRecording }: Options,
 ): Following {
   const [followZoom, setFollowZoom] = useState<number | null>(null);
   const [wasRecording, setWasRecording] = useState(false);
@@ -39,8 +41,9 @@ export function useFollowPosition(
 
   useEffect(() => {
     if (followZoom === null || position === null) return;
-    mapRef.current?.moveCamera({ center: position, zoom: followZoom, padding: { ...NO_PADDING, bottom: bottomInset } });
-  }, [mapRef, followZoom, position, bottomInset]);
+    const padding = { ...NO_PADDING, top: topInset, bottom: bottomInset };
+    mapRef.current?.moveCamera({ center: position, zoom: followZoom, padding });
+  }, [mapRef, followZoom, position, topInset, bottomInset]);
 
   return { isFollowing: followZoom !== null, startFollowing, stopFollowing: () => setFollowZoom(null) };
 }

@@ -14,12 +14,12 @@ export function useMapDataOverlays(
   viewport: MapViewport | null,
   date: IsoDate,
 ): { zones: MapOverlay; pois: MapOverlay } {
-  const zones = useViewportData(ZONES, viewport)?.items;
-  const pois = useViewportData(POIS, viewport)?.items;
+  const zones = useViewportData(ZONES, viewport).items;
+  const pois = useViewportData(POIS, viewport).items;
   const units = useSetting("units");
   const climbedOsmIds = useClimbedOsmIds();
   return {
-    zones: useMemo(() => createZoneOverlay(zones ?? [], date), [zones, date]),
-    pois: useMemo(() => createPoiOverlay(pois ?? [], units, climbedOsmIds), [pois, units, climbedOsmIds]),
+    zones: useMemo(() => createZoneOverlay(zones, date), [zones, date]),
+    pois: useMemo(() => createPoiOverlay(pois, units, climbedOsmIds), [pois, units, climbedOsmIds]),
   };
 }

@@ -56,7 +56,8 @@ export function useEditorCamera({ mapRef, size, coveredHeight, initialPoints, ge
   // A saved route is in view from the start, and its map may not have loaded when the router answers.
   const hasNewRoute = geometry !== undefined && initialPoints.length <= 1;
   useEffect(() => {
-    if (hasNewRoute) void revealRoute();
+    // The native map rejects calls while it unmounts.
+    if (hasNewRoute) revealRoute().catch(() => undefined);
   }, [hasNewRoute]);
 
   return {

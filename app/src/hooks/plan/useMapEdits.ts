@@ -1,19 +1,15 @@
 import type { RefObject } from "react";
 
-import { useViewportData } from "@/hooks/map-data/useViewportData";
+import { MAP_TAP_RADIUS } from "@/constants/map";
+import { usePoiHitTest } from "@/hooks/map/usePoiHitTest";
 import type { MapViewHandle } from "@/platform/map-view";
-import { POIS } from "@/services/map-data/datasets";
 import type { LatLon } from "@/types/geo";
 import type { MapViewport, ScreenPoint } from "@/types/map";
 import { calculateMetersPerDp } from "@/utils/geo/camera";
 import { calculateDistance } from "@/utils/geo/distance";
-import { POI_LAYER_IDS } from "@/utils/map-style/poi-overlay";
 import { addWaypoint, findInsertion, insertVia, moveWaypoint, type Place } from "@/utils/plan/waypoints";
 
 import type { RouteEditorState } from "./useRouteEditor";
-
-/** A finger within this distance in dp of the route or of a POI's symbol is on it. */
-const HIT_RADIUS = 16;
 
 interface MapEdits {
   /** Inserts a waypoint if `point` is on the route, and else adds the start or a destination. */
@@ -27,16 +23,14 @@ export function useMapEdits(
   { routing, editWaypoints }: RouteEditorState,
   viewport: MapViewport | null,
 ): MapEdits {
-  const pois = useViewportData(POIS, viewport)?.items ?? [];
-  const hitRadiusM = viewport ? HIT_RADIUS * calculateMetersPerDp(viewport.center.lat, viewport.zoom) : 0;
+  const findPoiAt = usePoiHitTest(mapRef, viewport);
+  const hitRadiusM = viewport ? MAP_TAP_RADIUS * calculateMetersPerDp(viewport.center.lat, viewport.zoom) : 0;
 
   async function findPlace(position: LatLon, point: ScreenPoint): Promise<Place> {
-    const nearbyPois = pois.filter((poi) => calculateDistance(poi, position) <= hitRadiusM);
-    if (nearbyPois.length === 0 || !mapRef.current) return position;
-    // A POI that the map does not draw at this zoom must not attract the waypoint.
-    const features = await mapRef.current.queryFeatures(point, HIT_RADIUS, POI_LAYER_IDS);
-    const poi = nearbyPois.find(({ osmId }) => features.some((feature) => feature.properties?.osmId === osmId));
-    return poi ? { lat: poi.lat, lon: poi.lon, name: poi.name ?? undefined } : position;
+    const poi = await findPoiAt(position, point);
+    // A label reaches far from its POI, and must not attract the waypoint.
+    if (!poi || calculateDistance(poi, position) > hitRadiusM) return position;
+    return { lat: poi.lat, lon: poi.lon, name: poi.name ?? undefined };
   }
 
   return {

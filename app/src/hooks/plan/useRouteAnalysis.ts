@@ -34,14 +34,12 @@ export function useRouteAnalysis(route: RouteLine | null, date: IsoDate): RouteA
   const zoneCheck = useZoneCheck(lines, date);
 
   const cells = useMemo(() => listCellsAlongLines(lines, MAX_POI_OFFSET_M), [lines]);
-  const poiQuery = useMapData(POIS, cells);
-  const poiData = poiQuery.isPlaceholderData ? undefined : poiQuery.data;
+  const { items: cellPois, freshness: poiFreshness } = useMapData(POIS, cells);
   const pois = useMemo(
-    () => (geometry && poiData ? findRoutePois(poiData.items, geometry, distancesM) : []),
-    [geometry, poiData, distancesM],
+    () => (geometry ? findRoutePois(cellPois, geometry, distancesM) : []),
+    [geometry, cellPois, distancesM],
   );
   const summits = useMemo(() => listRouteSummits(pois), [pois]);
-  const poiFreshness: Freshness | null = poiQuery.isError ? { state: "unchecked" } : (poiData?.freshness ?? null);
 
   return { lines, distancesM, challenges, pois, summits, poiFreshness, zoneCheck };
 }

@@ -4,8 +4,8 @@ import { useMemo } from "react";
 import { scrubbedPositionAtom } from "@/atoms/scrubbed-position-atom";
 import type { MapOverlay } from "@/types/map";
 import type { Challenge, RouteLine } from "@/types/plan";
-import { createChallengeOverlay } from "@/utils/map-style/challenge-overlay";
 import { createScrubOverlay } from "@/utils/map-style/dot-overlay";
+import { createIconOverlay } from "@/utils/map-style/icon-overlay";
 import { createRouteOverlay } from "@/utils/map-style/line-overlays";
 import { createWaypointOverlay, type WaypointMarker } from "@/utils/map-style/waypoint-overlay";
 
@@ -16,7 +16,7 @@ export function useRouteOverlays(
   markers: WaypointMarker[],
 ): { lineOverlays: MapOverlay[]; markerOverlays: MapOverlay[] } {
   const routeOverlay = useMemo(() => createRouteOverlay(route), [route]);
-  const challengeOverlay = useMemo(() => createChallengeOverlay(challenges), [challenges]);
+  const challengeOverlay = useMemo(() => createIconOverlay("challenge", challenges), [challenges]);
   const waypointOverlay = useMemo(() => createWaypointOverlay(markers), [markers]);
   const scrubbedPosition = useAtomValue(scrubbedPositionAtom);
   const scrubOverlay = useMemo(() => createScrubOverlay(scrubbedPosition), [scrubbedPosition]);

@@ -1,9 +1,9 @@
 import { useAtomValue } from "jotai";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { routeLinesAtom } from "@/atoms/recording-atoms";
 import { useServiceContext } from "@/hooks/app/useServiceContext";
+import { useToday } from "@/hooks/app/useToday";
 import { useIsOnline } from "@/hooks/connection/useIsOnline";
 import { useLocationAccess } from "@/hooks/location/useLocationAccess";
 import { useZoneCheck } from "@/hooks/map-data/useZoneCheck";
@@ -13,7 +13,6 @@ import { areNotificationsDeniedAtom } from "@/services/recording/notifications";
 import { dismissAlert } from "@/services/recording/recorder";
 import { writeFailureAtom } from "@/services/recording/recording-store";
 import { hasTrackingFailedAtom } from "@/services/recording/tracking";
-import { getToday } from "@/utils/date/local-date";
 import { describeAlert, type AlertText } from "@/utils/recording/alert-text";
 import { getAlertId, listAlerts, type RecordingAlert } from "@/utils/recording/alerts";
 import type { Recording } from "@/utils/recording/recording";
@@ -30,7 +29,7 @@ export function useRecordingAlert(recording: Recording): VisibleAlert | null {
   const { t } = useTranslation();
   const context = useServiceContext();
   const formatter = useFormatter();
-  const [today] = useState(getToday);
+  const today = useToday();
   const alerts = listAlerts({
     recording,
     time: useRecordingClock(),

@@ -7,6 +7,7 @@ export const plan: typeof en = {
   emptyMessage: "Tippe Start und Ziel auf der Karte an, und Cairnbook findet den passenden Wanderweg.",
   routeCount_one: "{{count}} Route",
   routeCount_other: "{{count}} Routen",
+  restrictionsUnchecked: "Nicht geprüft",
   restrictionCount_one: "Einschränkung",
   restrictionCount_other: "{{count}} Einschränkungen",
   roundTrip: "Rundtour",
@@ -91,6 +92,10 @@ export const plan: typeof en = {
     sufficient: {
       title: "Spätestens um {{latestStart}} starten",
       description: "Sonnenuntergang um {{sunset}} · ohne Pausen",
+    },
+    unknownClimb: {
+      title: "Sonnenuntergang um {{sunset}}",
+      description: "Ohne Höhenangaben ist der späteste Start unbekannt",
     },
     tooLate: {
       title: "Heute reicht das Tageslicht nicht mehr",

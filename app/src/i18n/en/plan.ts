@@ -5,6 +5,7 @@ export const plan = {
   emptyMessage: "Tap a start and a destination on the map, and Cairnbook finds the way along the trails.",
   routeCount_one: "{{count}} route",
   routeCount_other: "{{count}} routes",
+  restrictionsUnchecked: "Not checked",
   restrictionCount_one: "Restriction",
   restrictionCount_other: "{{count}} restrictions",
   roundTrip: "Round trip",
@@ -88,6 +89,10 @@ export const plan = {
     sufficient: {
       title: "Start by {{latestStart}}",
       description: "Sunset at {{sunset}} · breaks not included",
+    },
+    unknownClimb: {
+      title: "Sunset at {{sunset}}",
+      description: "No latest start, since the climb is unknown",
     },
     tooLate: {
       title: "Too late to finish in daylight today",

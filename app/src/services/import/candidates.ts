@@ -1,4 +1,3 @@
-import { MAX_NAME_LENGTH } from "@/constants/limits";
 import { findDuplicateHike } from "@/db/hike-repository";
 import type { ServiceContext } from "@/services/context";
 import type { IsoDate } from "@/types/records";
@@ -7,6 +6,7 @@ import { sumRepairs } from "@/utils/gpx/repairs";
 import { createTrackFingerprint } from "@/utils/hike/fingerprint";
 import { readTiming } from "@/utils/hike/timing";
 import { createRandomId } from "@/utils/record/ids";
+import { truncateName } from "@/utils/record/truncate-name";
 
 import type { FileResult, ImportCandidate, ImportSource } from "./import-types";
 import {
@@ -74,6 +74,7 @@ async function createCandidate(
   onStep: StepHandler,
 ): Promise<ImportCandidate> {
   const timing = readTiming(segments);
+  const statistics = await calculateStatisticsInSlices(segments, onStep);
   const fingerprint = createTrackFingerprint(segments);
   const duplicate = findDuplicate(context, batch, fingerprint);
   if (!duplicate) batch.namesByFingerprint.set(fingerprint, name);
@@ -82,11 +83,11 @@ async function createCandidate(
     trackPaths,
     name,
     notes,
-    target: timing && !isPlanned ? "hike" : "route",
+    target: statistics.totalTimeS !== null && !isPlanned ? "hike" : "route",
     localDate: timing?.localDate ?? null,
     plannedDate: batch.today,
     startedAt: timing?.startedAt ?? null,
-    statistics: await calculateStatisticsInSlices(segments, onStep),
+    statistics,
     previewLine: createThumbnailLine(segments),
     fingerprint,
     repairs,
@@ -116,9 +117,4 @@ function numberRepeatedNames(names: string[]): string[] {
   const countsByName = new Map<string, number>();
   for (const name of names) countsByName.set(name, (countsByName.get(name) ?? 0) + 1);
   return names.map((name, index) => truncateName(name, countsByName.get(name) === 1 ? "" : ` (${index + 1})`));
-}
-
-function truncateName(name: string, suffix = ""): string {
-  // The cut must not leave half of a surrogate pair.
-  return name.slice(0, MAX_NAME_LENGTH - suffix.length).replace(/[\uD800-\uDBFF]$/, "") + suffix;
 }

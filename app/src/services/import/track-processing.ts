@@ -2,6 +2,7 @@
 import type { ServiceContext } from "@/services/context";
 import type { PreviewLine, Track, TrackSegment } from "@/types/geo";
 import type { TrackStatistics } from "@/types/records";
+import { sumValues } from "@/utils/array/arrays";
 import { createPreviewLine } from "@/utils/geo/preview-line";
 import { decodeTrack, encodeTrack } from "@/utils/track/encoding";
 import { addPoint, createAccumulator, readStatistics, startSegment } from "@/utils/track/statistics";
@@ -50,7 +51,7 @@ export async function calculateStatisticsInSlices(track: Track, onStep: StepHand
 
 /** A preview line from a sample of the points, which is enough for a thumbnail. */
 export function createThumbnailLine(track: Track): PreviewLine {
-  const pointCount = track.reduce((sum, segment) => sum + segment.length, 0);
+  const pointCount = sumValues(track, (segment) => segment.length);
   const step = Math.ceil(pointCount / THUMBNAIL_POINT_COUNT);
   return createPreviewLine(track.map((segment) => segment.filter((_, index) => index % step === 0)));
 }

@@ -9,5 +9,6 @@ const CHECK_INTERVAL_MS = 5 * SECOND_MS;
 
 /** Keeps `locationAccessAtom` current while the app is in the foreground. */
 export function startLocationAccessMonitor(context: ServiceContext): () => void {
-  return pollInForeground(() => void refreshLocationAccess(context), CHECK_INTERVAL_MS);
+  // After a failed check, the previous value stays until the next one.
+  return pollInForeground(() => void refreshLocationAccess(context).catch(() => undefined), CHECK_INTERVAL_MS);
 }

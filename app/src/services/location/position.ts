@@ -1,6 +1,7 @@
+import { MAX_POSITION_AGE_MS } from "@/constants/limits";
 import { SECOND_MS } from "@/constants/time";
 import type { ServiceContext } from "@/services/context";
-import type { UserPosition } from "@/types/location";
+import type { LivePosition, UserPosition } from "@/types/location";
 
 const POSITION_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -10,12 +11,26 @@ export function findLastKnownPosition({ platform }: ServiceContext): Promise<Use
 }
 
 /** Calls `listener` with each new position, or never if access is missing. Returns a function that unsubscribes. */
-export function subscribeToPosition(
-  { platform }: ServiceContext,
-  listener: (position: UserPosition) => void,
-): () => void {
+function subscribeToPosition({ platform }: ServiceContext, listener: (position: UserPosition) => void): () => void {
   const subscription = platform.location.watchPosition(listener).catch(() => null);
   return () => void subscription.then((stopWatching) => stopWatching?.());
+}
+
+/** Like `subscribeToPosition`, and repeats the last position as stale when none follows within MAX_POSITION_AGE_MS. */
+export function subscribeToLivePosition(
+  context: ServiceContext,
+  listener: (position: LivePosition) => void,
+): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const unsubscribe = subscribeToPosition(context, (position) => {
+    clearTimeout(timer);
+    timer = setTimeout(() => listener({ ...position, isStale: true }), MAX_POSITION_AGE_MS);
+    listener({ ...position, isStale: false });
+  });
+  return () => {
+    clearTimeout(timer);
+    unsubscribe();
+  };
 }
 
 /** Waits for a position. Never prompts; null after POSITION_TIMEOUT_MS. */

@@ -4,6 +4,7 @@ import pLimit from "p-limit";
 import { listAreaRows, updateAreaRow } from "@/db/offline-area-repository";
 import { deleteTileRows, listUnreferencedTileKeys, sumTileSizes } from "@/db/tile-repository";
 import type { ServiceContext } from "@/services/context";
+import { sumValues } from "@/utils/array/arrays";
 import {
   getStagedTilePath,
   getStagingDirectory,
@@ -11,7 +12,6 @@ import {
   STAGING_DIRECTORY,
   TILES_DIRECTORY,
 } from "@/utils/offline/tile-paths";
-import { sumValues } from "@/utils/routing/arrays";
 
 /** Deleting a file blocks the JavaScript thread, so the screens get a turn after this many. */
 const DELETION_BATCH_SIZE = 100;

@@ -1,5 +1,4 @@
 import { ASSUMED_GRADE, DEFAULT_MAX_GRADE } from "@/constants/grades";
-import { MAX_NAME_LENGTH } from "@/constants/limits";
 import { saveRoute } from "@/db/route-repository";
 import type { ServiceContext } from "@/services/context";
 import type { LatLonEle } from "@/types/geo";
@@ -10,6 +9,7 @@ import { createPreviewLine } from "@/utils/geo/preview-line";
 import { estimateDuration } from "@/utils/plan/duration";
 import { joinTrackSegments, simplifyDenseLine } from "@/utils/plan/imported-lines";
 import { createRandomId } from "@/utils/record/ids";
+import { truncateName } from "@/utils/record/truncate-name";
 import { findChallengingSegments } from "@/utils/routing/challenging-segments";
 import { calculateStatistics } from "@/utils/track/statistics";
 
@@ -36,7 +36,7 @@ export function saveImportedRoute(
   const createdAt = Date.now();
   const routes = lines.map((line, index) => {
     const suffix = lines.length > 1 ? ` (${index + 1}/${lines.length})` : "";
-    return createImportedRoute(name.slice(0, MAX_NAME_LENGTH - suffix.length) + suffix, line, plannedDate, createdAt);
+    return createImportedRoute(truncateName(name, suffix), line, plannedDate, createdAt);
   });
   db.transaction((transaction) => routes.forEach((route) => saveRoute(transaction, route)));
   return routes[0].id;

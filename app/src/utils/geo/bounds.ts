@@ -1,4 +1,5 @@
 import type { BoundingBox, LatLon } from "@/types/geo";
+import { findMinimum } from "@/utils/array/arrays";
 
 import { calculateDistance, getLongitudeScale, METERS_PER_DEGREE } from "./distance";
 
@@ -52,6 +53,6 @@ export function listCorners([west, south, east, north]: BoundingBox): LatLon[] {
 }
 
 export function findNearestBounds(candidates: BoundingBox[], position: LatLon): BoundingBox | undefined {
-  const getDistanceM = (bounds: BoundingBox): number => calculateDistance(getCenter(bounds), position);
-  return [...candidates].sort((first, second) => getDistanceM(first) - getDistanceM(second)).at(0);
+  if (candidates.length === 0) return undefined;
+  return findMinimum(candidates, (bounds) => calculateDistance(getCenter(bounds), position));
 }

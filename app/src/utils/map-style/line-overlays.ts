@@ -33,6 +33,12 @@ const TRACK_LAYERS: OverlayLayer[] = [
   createLineLayer("track-line", OVERLAY_COLORS.track, TRACK_WIDTH),
 ];
 
+/** With a round cap, the tail's casing would cut the track's line where the two join. */
+const TRACK_TAIL_LAYERS: OverlayLayer[] = [
+  createLineLayer("track-tail-casing", OVERLAY_COLORS.casing, TRACK_WIDTH + CASING_WIDTH, "butt"),
+  createLineLayer("track-tail-line", OVERLAY_COLORS.track, TRACK_WIDTH, "butt"),
+];
+
 export function createRouteOverlay(route: Pick<PlannedRoute, "geometry" | "challengingSegments"> | null): MapOverlay {
   const { geometry, challengingSegments } = route ?? { geometry: [], challengingSegments: [] };
   const challengingLines = challengingSegments.map(({ startIdx, endIdx }) => geometry.slice(startIdx, endIdx + 1));
@@ -47,11 +53,16 @@ export function createTrackOverlay(lines: LatLon[][]): MapOverlay {
   return createOverlay("track", createLineFeatures(lines), TRACK_LAYERS);
 }
 
-function createLineLayer(id: string, color: string, width: number): OverlayLayer {
+/** Continues the track overlay in the same style. */
+export function createTrackTailOverlay(lines: LatLon[][]): MapOverlay {
+  return createOverlay("track-tail", createLineFeatures(lines), TRACK_TAIL_LAYERS);
+}
+
+function createLineLayer(id: string, color: string, width: number, cap: "round" | "butt" = "round"): OverlayLayer {
   return {
     id,
     type: "line",
-    layout: { "line-cap": "round", "line-join": "round" },
+    layout: { "line-cap": cap, "line-join": "round" },
     paint: { "line-color": color, "line-width": width },
   };
 }

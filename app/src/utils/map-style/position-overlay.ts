@@ -1,7 +1,7 @@
 import type { Feature } from "geojson";
 
 import { OVERLAY_COLORS } from "@/constants/colors";
-import type { UserPosition } from "@/types/location";
+import type { LivePosition, UserPosition } from "@/types/location";
 import type { MapOverlay, OverlayLayer } from "@/types/map";
 import { toCoordinates } from "@/utils/geo/coordinates";
 import { offsetPosition } from "@/utils/geo/direction";
@@ -28,7 +28,7 @@ const LAYERS: OverlayLayer[] = [
     type: "circle",
     filter: ["has", "isDot"],
     paint: {
-      "circle-color": OVERLAY_COLORS.position,
+      "circle-color": ["case", ["==", ["get", "isStale"], true], OVERLAY_COLORS.stalePosition, OVERLAY_COLORS.position],
       "circle-radius": 7,
       "circle-stroke-color": OVERLAY_COLORS.casing,
       "circle-stroke-width": 3,
@@ -36,9 +36,11 @@ const LAYERS: OverlayLayer[] = [
   },
 ];
 
-/** The user's position as a dot inside its accuracy circle. */
-export function createPositionOverlay(position: UserPosition | null): MapOverlay {
-  const features = position ? [createAccuracyCircle(position), createPointFeature(position, { isDot: true })] : [];
+/** The user's position as a dot inside its accuracy circle. A stale position is grey and has no circle. */
+export function createPositionOverlay(position: LivePosition | null): MapOverlay {
+  const features: Feature[] = [];
+  if (position && !position.isStale) features.push(createAccuracyCircle(position));
+  if (position) features.push(createPointFeature(position, { isDot: true, isStale: position.isStale }));
   return createOverlay("position", features, LAYERS);
 }
 

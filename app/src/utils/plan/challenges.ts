@@ -1,10 +1,9 @@
-import type { ChallengingSegment, Grade } from "@/types/api";
+import { ALPINE_GRADES } from "@/constants/grades";
+import type { ChallengingSegment } from "@/types/api";
 import type { Challenge, RouteLine } from "@/types/plan";
 import { interpolatePosition } from "@/utils/geo/distance";
 
 import { findHardestGrade } from "./grades";
-
-const ALPINE_GRADES: Grade[] = ["T4", "T5", "T6"];
 
 type IndexRange = Pick<ChallengingSegment, "startIdx" | "endIdx">;
 

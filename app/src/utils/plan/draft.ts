@@ -28,13 +28,12 @@ export function createDraftFromRoute(route: PlannedRoute): RouteDraft {
     waypoints: route.source === "imported" ? sampleWaypoints(route) : route.waypoints,
     isRoundTrip: route.isRoundTrip,
     maxGrade: route.maxGrade,
-    plannedDate: getEffectiveDate(route.plannedDate),
+    plannedDate: getEffectiveDate(route.plannedDate, getToday()),
   };
 }
 
 /** The date for which a route is checked: a planned date that has passed gives way to today. */
-export function getEffectiveDate(plannedDate: IsoDate): IsoDate {
-  const today = getToday();
+export function getEffectiveDate(plannedDate: IsoDate, today: IsoDate): IsoDate {
   return plannedDate < today ? today : plannedDate;
 }
 

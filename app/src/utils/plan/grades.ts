@@ -1,6 +1,6 @@
 import { GRADES } from "@/constants/grades";
 import type { Grade, PathGrade } from "@/types/api";
-import { sumValues } from "@/utils/routing/arrays";
+import { sumValues } from "@/utils/array/arrays";
 import { toGrade, toGradeNumber } from "@/utils/routing/grade-numbers";
 
 export interface GradeShare {

@@ -1,8 +1,8 @@
 import type { Poi, PoiKind } from "@/types/api";
 import type { LatLon } from "@/types/geo";
 import type { RoutePoi } from "@/types/plan";
+import { findMinimum } from "@/utils/array/arrays";
 import { LineIndex } from "@/utils/geo/line-index";
-import { findMinimum } from "@/utils/routing/arrays";
 
 export const MAX_POI_OFFSET_M = 100;
 /** A route that passes a peak further off does not climb it. */

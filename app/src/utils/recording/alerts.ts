@@ -1,4 +1,4 @@
-import { SECOND_MS } from "@/constants/time";
+import { MAX_POSITION_AGE_MS } from "@/constants/limits";
 import type { RestrictionZone } from "@/types/api";
 import type { AccessProblem, LocationAccess } from "@/types/location";
 import type { Freshness } from "@/types/map-data";
@@ -7,8 +7,6 @@ import { findAccessProblem } from "@/utils/location/access";
 import type { OffRouteAlert } from "./off-route";
 import { getLastActiveTime, type Recording } from "./recording";
 import type { WeatherWarning } from "./weather";
-
-const MAX_SAMPLE_AGE_MS = 60 * SECOND_MS;
 
 /** `raisedAt` tells two occurrences of one kind apart. */
 export type RecordingAlert = { raisedAt?: number } & (
@@ -61,7 +59,7 @@ function listHazardAlerts({ recording, time, weatherOn, isOnline }: AlertSources
   const alerts: (RecordingAlert & { raisedAt: number })[] = [];
   const lastActiveAt = getLastActiveTime(recording);
   // Without a recent sample, the way back to the route is not known.
-  if (time - lastActiveAt > MAX_SAMPLE_AGE_MS) alerts.push({ kind: "noSignal", raisedAt: lastActiveAt });
+  if (time - lastActiveAt > MAX_POSITION_AGE_MS) alerts.push({ kind: "noSignal", raisedAt: lastActiveAt });
   else if (offRoute.alert && recording.lastSampleAt !== null) alerts.push({ kind: "offRoute", ...offRoute.alert });
   if (weatherOn && isOnline && weather.raisedAt !== null && weather.warnings.length > 0) {
     alerts.push({ kind: "weather", raisedAt: weather.raisedAt, warnings: weather.warnings });

@@ -1,12 +1,10 @@
+import { ALPINE_GRADES } from "@/constants/grades";
 import type { ChallengingSegment, PathGrade } from "@/types/api";
 import type { LatLonEle } from "@/types/geo";
+import { findRuns } from "@/utils/array/arrays";
 import { calculateCumulativeDistances, RADIANS_PER_DEGREE } from "@/utils/geo/distance";
 
-import { findRuns } from "./arrays";
-import { toGradeNumber } from "./grade-numbers";
-
 const MIN_CHALLENGE_LENGTH_M = 50;
-const MIN_ALPINE_GRADE = 4;
 const STEEP_GRADIENT = Math.tan(30 * RADIANS_PER_DEGREE);
 
 /** The stretches of at least 50 m that are steeper than 30° or graded T4 or higher, in route order. */
@@ -28,7 +26,7 @@ export function findChallengingSegments(geometry: LatLonEle[], pathGrades: PathG
 function markAlpineSegments(geometry: LatLonEle[], pathGrades: PathGrade[]): boolean[] {
   const mask = geometry.map(() => false);
   for (const { grade, startIdx, endIdx } of pathGrades) {
-    mask.fill(toGradeNumber(grade) >= MIN_ALPINE_GRADE, startIdx, endIdx);
+    mask.fill(ALPINE_GRADES.includes(grade), startIdx, endIdx);
   }
   return mask;
 }

@@ -1,3 +1,5 @@
+import { sumValues } from "@/utils/array/arrays";
+
 import { calculatePointOffsets, type EdgeList, type GraphTile } from "./graph-tile";
 
 /** Concatenates `tiles`, merging the border nodes that have equal coordinates. */
@@ -22,7 +24,7 @@ export function joinGraphTiles(tiles: GraphTile[]): EdgeList {
     ArrayType: new (length: number) => EdgeList[Name],
     name: Name,
   ): EdgeList[Name] {
-    const result = new ArrayType(renumberedTiles.reduce((length, tile) => length + tile[name].length, 0));
+    const result = new ArrayType(sumValues(renumberedTiles, (tile) => tile[name].length));
     let offset = 0;
     for (const tile of renumberedTiles) {
       result.set(tile[name], offset);

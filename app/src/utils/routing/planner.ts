@@ -1,6 +1,6 @@
 import type { RouteResponse } from "@/types/api";
+import { findMinimum, sumValues } from "@/utils/array/arrays";
 
-import { findMinimum, sumValues } from "./arrays";
 import { HARDEST_GRADE, toGrade, toGradeNumber } from "./grade-numbers";
 import type { RoutingGraph } from "./graph";
 import { checkRequestLimits, checkRouteDistance, type OfflineRouteRequest } from "./request";

@@ -1,9 +1,9 @@
 import type { PathGrade, RouteResponse } from "@/types/api";
 import type { LatLonEle } from "@/types/geo";
+import { findRuns } from "@/utils/array/arrays";
 import { calculateCumulativeDistances } from "@/utils/geo/distance";
 import { calculateStatistics } from "@/utils/track/statistics";
 
-import { findRuns } from "./arrays";
 import { findChallengingSegments } from "./challenging-segments";
 import { toGrade } from "./grade-numbers";
 import type { RoutingGraph } from "./graph";

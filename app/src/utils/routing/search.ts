@@ -1,7 +1,8 @@
 import type { Link, NodeId } from "ngraph.graph";
 import { aStar } from "ngraph.path";
 
-import { findMinimum, sumValues } from "./arrays";
+import { findMinimum, sumValues } from "@/utils/array/arrays";
+
 import type { RoutingGraph } from "./graph";
 import type { Snap } from "./snapping";
 import { calculateOverlap, getSpan, type Leg, reverseTraversal, type Traversal } from "./traversal";

@@ -1,9 +1,9 @@
 import type { LatLon } from "@/types/geo";
+import { findMinimum, sumValues } from "@/utils/array/arrays";
 import { calculateBounds, expandBounds } from "@/utils/geo/bounds";
 import { calculateDistance, interpolatePosition } from "@/utils/geo/distance";
 import { calculateClosestFraction } from "@/utils/geo/line-index";
 
-import { findMinimum, sumValues } from "./arrays";
 import { HARDEST_GRADE, toGrade } from "./grade-numbers";
 import type { RoutingGraph } from "./graph";
 import { RouteError } from "./route-error";

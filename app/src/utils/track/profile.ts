@@ -1,4 +1,5 @@
 import type { LatLon, LatLonEle } from "@/types/geo";
+import { findMinimum } from "@/utils/array/arrays";
 import { calculateDistance, interpolatePosition } from "@/utils/geo/distance";
 
 import { calculateStatistics } from "./statistics";
@@ -37,15 +38,11 @@ export function createProfile(lines: LatLonEle[][]): Profile | null {
 }
 
 export function findSampleAtDistance(profile: Profile, distanceM: number): ProfileSample {
-  return findClosestSample(profile, (sample) => Math.abs(sample.distanceM - distanceM));
+  return findMinimum(profile.sections.flat(), (sample) => Math.abs(sample.distanceM - distanceM));
 }
 
 export function findSampleNear(profile: Profile, position: LatLon): ProfileSample {
-  return findClosestSample(profile, (sample) => calculateDistance(sample, position));
-}
-
-function findClosestSample(profile: Profile, getOffset: (sample: ProfileSample) => number): ProfileSample {
-  return profile.sections.flat().reduce((best, sample) => (getOffset(sample) < getOffset(best) ? sample : best));
+  return findMinimum(profile.sections.flat(), (sample) => calculateDistance(sample, position));
 }
 
 function measureLines(lines: LatLonEle[][]): ProfilePoint[][] {

@@ -2,14 +2,23 @@ import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 
 import type { RestrictionZone } from "@/types/api";
 import type { LatLon } from "@/types/geo";
+import type { IsoDate } from "@/types/records";
 import { calculateBounds } from "@/utils/geo/bounds";
 import { toCoordinates, toLatLon } from "@/utils/geo/coordinates";
 import { LineIndex } from "@/utils/geo/line-index";
+
+import { isZoneValidOn } from "./validity";
 
 type LineSegment = [LatLon, LatLon];
 
 export function findZonesAt(zones: RestrictionZone[], position: LatLon): RestrictionZone[] {
   return zones.filter((zone) => isInsideZone(zone, position));
+}
+
+/** The zones that any of `lines` enters and that are valid on `date`. */
+export function findRestrictions(zones: RestrictionZone[], lines: LatLon[][], date: IsoDate): RestrictionZone[] {
+  const validZones = zones.filter((zone) => isZoneValidOn(zone, date));
+  return findIntersectingZones(validZones, lines);
 }
 
 /** The zones that any of `lines` enters, whatever the date. */

@@ -1,11 +1,14 @@
 import { fireEventAsync, screen, userEvent, waitFor } from "@testing-library/react-native";
 
+import { toastAtom } from "@/atoms/toast-atom";
 import { saveCachedCell } from "@/db/cell-repository";
+import { i18next } from "@/i18n";
 import { settingsAtom, updateSettings } from "@/services/settings/settings";
 import { createTestContext } from "@/test/context";
 import { fakeMapHandle } from "@/test/fake-views";
 import { ORIGIN } from "@/test/fixtures/geo";
 import { CHECKED_SOURCES, createPoi, createZone, UNAVAILABLE_SOURCES } from "@/test/fixtures/map-data";
+import { setDatabaseReadOnly } from "@/test/recording";
 import { renderScreen } from "@/test/render";
 
 import { MapScreen } from "../map-screen";
@@ -78,6 +81,26 @@ describe("the status notice", () => {
     expect(await screen.findByText("Restrictions not checked")).toBeOnTheScreen();
   });
 
+  it("says that the restrictions of the view are still loading", async () => {
+    let sendResponse;
+    const response = new Promise((resolve) => (sendResponse = resolve));
+    context.server.setHandler("/zones", () => response);
+
+    await showViewport();
+
+    expect(screen.getByText("Checking restrictions…")).toBeOnTheScreen();
+    sendResponse({ zones: [], sourceStatuses: CHECKED_SOURCES });
+    await waitFor(() => expect(screen.queryByText("Checking restrictions…")).not.toBeOnTheScreen());
+  });
+
+  it("says that restrictions are not checked when their cache cannot be written", async () => {
+    setDatabaseReadOnly(context, true);
+
+    await showViewport();
+
+    expect(await screen.findByText("Restrictions not checked")).toBeOnTheScreen();
+  });
+
   it("gives the cache's age when the request fails", async () => {
     saveCachedCell(
       context.db,
@@ -125,6 +148,15 @@ it("turns a rotated map to north with the compass", async () => {
   expect(fakeMapHandle.moveCamera).toHaveBeenCalledWith({ center: ORIGIN, bearing: 0 });
 });
 
+it("tells the user when the system fails to report the location access", async () => {
+  await showViewport();
+  jest.spyOn(context.platform.location, "getAccess").mockRejectedValue(new Error("The service is unavailable."));
+
+  await userEvent.press(screen.getByRole("button", { name: "Show my position" }));
+
+  await waitFor(() => expect(context.store.get(toastAtom)).toEqual({ message: i18next.t("location.noPosition") }));
+});
+
 describe("following the position", () => {
   beforeEach(async () => {
     context.platform.location.position = { ...ORIGIN, accuracyM: 5 };
@@ -135,6 +167,14 @@ describe("following the position", () => {
 
   it("centres the map on the user", async () => {
     await waitFor(() => expect(fakeMapHandle.moveCamera.mock.lastCall[0]).toMatchObject({ center: ORIGIN, zoom: 14 }));
+  });
+
+  it("keeps the user below the notices", async () => {
+    await fireEventAsync(screen.getByTestId("map-notices"), "layout", {
+      nativeEvent: { layout: { width: 280, height: 140 } },
+    });
+
+    await waitFor(() => expect(fakeMapHandle.moveCamera.mock.lastCall[0].padding.top).toBeGreaterThan(140));
   });
 
   it("stops when the user moves the map", async () => {

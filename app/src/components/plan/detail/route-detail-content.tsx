@@ -19,7 +19,7 @@ import { Notice } from "@/components/status/notice";
 import { SafetyNotice } from "@/components/status/safety-notice";
 import { ZoneWarnings } from "@/components/zones/zone-warnings";
 import { SPACING } from "@/constants/dimensions";
-import { useRestrictionHitsRefresh } from "@/hooks/plan/useRestrictionHitsRefresh";
+import { useToday } from "@/hooks/app/useToday";
 import { useRouteAnalysis } from "@/hooks/plan/useRouteAnalysis";
 import { useFormatter } from "@/hooks/settings/useFormatter";
 import type { LatLon } from "@/types/geo";
@@ -40,10 +40,8 @@ export function RouteDetailContent({ route, onDateChange }: Props): ReactElement
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { geometry, waypoints, plannedDate } = route;
-  const date = getEffectiveDate(plannedDate);
+  const date = getEffectiveDate(plannedDate, useToday());
   const analysis = useRouteAnalysis(route, date);
-  useRestrictionHitsRefresh(route, analysis.zoneCheck);
-
   const [focusedPosition, setFocusedPosition] = useState<LatLon | null>(null);
   const markers = useMemo(
     () => createWaypointMarkers(waypoints, calculateSnaps(waypoints, geometry)),

@@ -1,7 +1,8 @@
 import { createTestContext } from "@/test/context";
 import { ORIGIN } from "@/test/fixtures/geo";
+import { createFix } from "@/test/fixtures/recording";
 
-import { findCurrentPosition, findLastKnownPosition } from "../position";
+import { findCurrentPosition, findLastKnownPosition, subscribeToLivePosition } from "../position";
 
 const POSITION = { ...ORIGIN, accuracyM: 5 };
 
@@ -32,4 +33,32 @@ it("times out after 10 s without a signal", async () => {
   jest.advanceTimersByTime(10_000);
 
   expect(await result).toBeNull();
+});
+
+describe("the live position", () => {
+  let location;
+  const listener = jest.fn();
+
+  beforeEach(async () => {
+    const context = await createTestContext();
+    location = context.platform.location;
+    location.setPermission("whileUsing");
+    jest.useFakeTimers();
+    subscribeToLivePosition(context, listener);
+    await location.emitFixes([createFix(0)]);
+  });
+
+  it("is stale after 60 s without an update", () => {
+    jest.advanceTimersByTime(60_000);
+
+    expect(listener.mock.lastCall[0]).toMatchObject({ ...ORIGIN, isStale: true });
+  });
+
+  it("stays current while the user stands still with a signal", async () => {
+    jest.advanceTimersByTime(50_000);
+    await location.emitFixes([createFix(50)]);
+    jest.advanceTimersByTime(50_000);
+
+    expect(listener.mock.lastCall[0].isStale).toBe(false);
+  });
 });
