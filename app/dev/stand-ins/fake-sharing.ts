@@ -1,7 +1,7 @@
 import type { FileStorage } from "@/platform/file-storage";
 import type { Sharing } from "@/platform/sharing";
 import type { FileContent } from "@/services/import/file-content";
-import { getFileName } from "@/utils/gpx/file-names";
+import { getFileName } from "@/utils/files/file-names";
 
 export class FakeSharing implements Sharing {
   readonly sharedFiles: FileContent[] = [];

@@ -1,6 +1,7 @@
+import { startTemporaryFileCleanup } from "@/services/files/temporary-files";
+
 import { startConnectionMonitor } from "./connection/connection-monitor";
 import type { ServiceContext } from "./context";
-import { startTemporaryFileCleanup } from "./gpx/temporary-files";
 import { startLocationAccessMonitor } from "./location/access-monitor";
 import { startOfflineDownloads } from "./offline/offline-job";
 import { startPhotoRecovery } from "./photo/add-photos";

@@ -1,7 +1,6 @@
 import { findEntry, listShareableKeys } from "@/db/sync/entry-repository";
 import type { ServiceContext } from "@/services/context";
-import { createProgressReporter, scaleProgress, type ProgressReporter } from "@/services/gpx/progress";
-import { deleteTemporaryDirectory, getTemporaryDirectory } from "@/services/gpx/temporary-files";
+import { deleteTemporaryDirectory, getTemporaryDirectory } from "@/services/files/temporary-files";
 import { readLocalAttachments } from "@/services/sync/attachments";
 import { RecordFileWriter } from "@/services/sync/record-file-writer";
 import { getToday } from "@/utils/date/local-date";
@@ -9,6 +8,7 @@ import { createRandomId } from "@/utils/record/ids";
 import { PHOTO_DIRECTORY } from "@/utils/record/photo-paths";
 import { encodeJsonFile } from "@/utils/sync/json-file";
 import { encodeRecordFile } from "@/utils/sync/record-files";
+import { createProgressReporter, scaleProgress, type ProgressReporter } from "@/utils/task/progress";
 
 import { BackupError, getBackupRecordPath, MANIFEST_NAME, type BackupManifest } from "./backup-format";
 

@@ -1,13 +1,13 @@
 import type { ExternalFile } from "@/platform/external-files";
 import type { ServiceContext } from "@/services/context";
-import { createProgressReporter } from "@/services/gpx/progress";
-import { deleteTemporaryDirectory, getTemporaryDirectory } from "@/services/gpx/temporary-files";
-import { unpackZip, ZipError } from "@/services/import/unpack-zip";
+import { deleteTemporaryDirectory, getTemporaryDirectory } from "@/services/files/temporary-files";
+import { unpackZip, ZipError } from "@/services/files/unpack-zip";
 import type { RecordEntry } from "@/types/sync";
-import { getFileName } from "@/utils/gpx/file-names";
+import { getFileName } from "@/utils/files/file-names";
 import { createRandomId } from "@/utils/record/ids";
 import { decodeJsonFile, NewerFormatError } from "@/utils/sync/json-file";
 import { decodeRecordFile } from "@/utils/sync/record-files";
+import { createProgressReporter } from "@/utils/task/progress";
 
 import { BackupError, getBackupRecordPath, MANIFEST_NAME, manifestSchema, type BackupManifest } from "./backup-format";
 

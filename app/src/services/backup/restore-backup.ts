@@ -1,13 +1,13 @@
 import { getDeviceId } from "@/db/device-repository";
 import { findEntry } from "@/db/sync/entry-repository";
 import type { ServiceContext } from "@/services/context";
-import { createProgressReporter } from "@/services/gpx/progress";
 import { deleteObsoletePhotoFiles } from "@/services/photo/delete-photos";
 import { publishRecordEdit } from "@/services/record-changes";
 import { mergeWithAttachments } from "@/services/sync/attachments";
 import type { Database } from "@/types/database";
 import type { RecordEntry } from "@/types/sync";
 import { getRecordKey } from "@/utils/sync/record-entries";
+import { createProgressReporter } from "@/utils/task/progress";
 
 import { readBackupRecords, readUnpackedFile, type OpenedBackup } from "./open-backup";
 import { countOutcome, type RestoreSummary } from "./restore-summary";

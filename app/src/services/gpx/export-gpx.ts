@@ -2,15 +2,14 @@ import { listExportableHikes } from "@/db/export-repository";
 import { findHike, findTrack } from "@/db/hike-repository";
 import { findRoute } from "@/db/route-repository";
 import type { ServiceContext } from "@/services/context";
+import { deleteTemporaryDirectory, getTemporaryDirectory } from "@/services/files/temporary-files";
 import type { Database } from "@/types/database";
 import type { Hike } from "@/types/records";
 import { getToday } from "@/utils/date/local-date";
-import { createFileStem, createUniqueFileStems } from "@/utils/gpx/file-names";
+import { createFileStem, createUniqueFileStems } from "@/utils/files/file-names";
 import { writeGpx } from "@/utils/gpx/write-gpx";
 import { createRandomId } from "@/utils/record/ids";
-
-import { createProgressReporter } from "./progress";
-import { deleteTemporaryDirectory, getTemporaryDirectory } from "./temporary-files";
+import { createProgressReporter } from "@/utils/task/progress";
 
 /** The share of the progress that writing the GPX files takes; compressing them takes the rest. */
 const WRITING_SHARE = 0.8;

@@ -3,10 +3,10 @@ import { atom } from "jotai/vanilla";
 
 import type { ExternalFile } from "@/platform/external-files";
 import type { ServiceContext } from "@/services/context";
-import { createProgressReporter } from "@/services/gpx/progress";
-import { deleteTemporaryDirectory, getTemporaryDirectory } from "@/services/gpx/temporary-files";
+import { deleteTemporaryDirectory, getTemporaryDirectory } from "@/services/files/temporary-files";
 import { getToday } from "@/utils/date/local-date";
 import { createRandomId } from "@/utils/record/ids";
+import { createProgressReporter } from "@/utils/task/progress";
 
 import { listSelectedCandidates } from "./file-results";
 import type { FileResult, ImportSession, ImportSource } from "./import-types";

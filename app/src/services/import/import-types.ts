@@ -1,9 +1,8 @@
+import type { ZipErrorCode } from "@/services/files/unpack-zip";
 import type { PreviewLine } from "@/types/geo";
 import type { IsoDate, TrackStatistics } from "@/types/records";
 import type { GpxErrorCode } from "@/utils/gpx/gpx-error";
 import type { RepairCounts } from "@/utils/gpx/repairs";
-
-import type { ZipErrorCode } from "./unpack-zip";
 
 export type ImportSource = "gpx" | "community";
 export type ImportTarget = "hike" | "route";

@@ -2,15 +2,15 @@ import { MAX_GPX_SIZE_BYTES, MAX_UNPACKED_GPX_BYTES } from "@/constants/limits";
 import type { ExternalFile } from "@/platform/external-files";
 import type { StoredFile } from "@/platform/file-storage";
 import type { ServiceContext } from "@/services/context";
-import { scaleProgress, type ProgressReporter } from "@/services/gpx/progress";
-import { getFileName } from "@/utils/gpx/file-names";
+import { unpackZip, ZipError } from "@/services/files/unpack-zip";
+import { getFileName } from "@/utils/files/file-names";
 import { GpxError } from "@/utils/gpx/gpx-error";
 import { parseGpx } from "@/utils/gpx/parse-gpx";
 import { createRandomId } from "@/utils/record/ids";
+import { scaleProgress, type ProgressReporter } from "@/utils/task/progress";
 
 import { createFileResult, type ImportBatch } from "./candidates";
 import type { FileResult, ImportErrorCode } from "./import-types";
-import { unpackZip, ZipError } from "./unpack-zip";
 
 /** Also ".gpx.gz" of a Strava export, and ".gpx.xml" or ".gpx.txt" as browsers save downloads. */
 const GPX_ENTRY_PATTERN = /\.gpx(\.(gz|xml|txt))?$/i;

@@ -3,10 +3,10 @@ import { STORAGE_RESERVE_BYTES } from "@/constants/limits";
 import { findAreaRow, listAreaRows, updateAreaRow, type AreaRow } from "@/db/offline-area-repository";
 import { addTileReferences, listTileRows, saveTileRows } from "@/db/tile-repository";
 import type { ServiceContext } from "@/services/context";
-import { createProgressReporter, throwIfAborted } from "@/services/gpx/progress";
 import { isDownloaded } from "@/utils/offline/area-bounds";
 import { getTileKey, listAreaTiles, listConnectedGraphTiles, type LayerTile } from "@/utils/offline/area-tiles";
 import { getStagedTilePath, getStagingDirectory, getTilePath } from "@/utils/offline/tile-paths";
+import { createProgressReporter, throwIfAborted } from "@/utils/task/progress";
 
 import { downloadAreaCells } from "./area-cells";
 import { fetchTiles } from "./fetch-tiles";

@@ -2,8 +2,8 @@
 import { atom } from "jotai/vanilla";
 
 import type { ServiceContext } from "@/services/context";
-import { createProgressReporter } from "@/services/gpx/progress";
 import { settingsAtom, updateSettings } from "@/services/settings/settings";
+import { createProgressReporter } from "@/utils/task/progress";
 
 import { loadAccount } from "./account-storage";
 import { getSyncErrorCode, syncActivityAtom, type SyncActivity } from "./sync-state";

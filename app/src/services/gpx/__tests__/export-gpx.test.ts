@@ -3,6 +3,7 @@ import { unzipSync } from "fflate";
 
 import { findTrack } from "@/db/hike-repository";
 import { tracks } from "@/db/schema/hikes";
+import { TEMPORARY_ROOT_DIRECTORY } from "@/services/files/temporary-files";
 import { saveImportedRoute } from "@/services/plan/imported-route";
 import { createTestContext } from "@/test/context";
 import { createTrack, saveHike } from "@/test/fixtures/hikes";
@@ -65,7 +66,7 @@ it("leaves no file behind when the storage fills up", async () => {
   context.platform.cache.freeBytes = 1000;
 
   await expect(createArchive()).rejects.toThrow("No space");
-  expect(await context.platform.cache.listFiles("gpx")).toEqual([]);
+  expect(await context.platform.cache.listFiles(TEMPORARY_ROOT_DIRECTORY)).toEqual([]);
 });
 
 it("stops when it is cancelled", async () => {

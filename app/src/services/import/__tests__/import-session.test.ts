@@ -4,6 +4,7 @@ import { MAX_GPX_SIZE_BYTES } from "@/constants/limits";
 import { listExportableHikes } from "@/db/export-repository";
 import { findHike, findTrack } from "@/db/hike-repository";
 import { findRoute } from "@/db/route-repository";
+import { TEMPORARY_ROOT_DIRECTORY } from "@/services/files/temporary-files";
 import { createTestContext } from "@/test/context";
 import { START_TIME } from "@/test/fixtures/geo";
 import { createDayTrack, createGpxFile, encodeText } from "@/test/fixtures/gpx";
@@ -110,7 +111,7 @@ describe("reading", () => {
     discardImport(context, importId);
     await new Promise((resolve) => setTimeout(resolve, 20));
 
-    expect(await context.platform.cache.listFiles("gpx")).toEqual([]);
+    expect(await context.platform.cache.listFiles(TEMPORARY_ROOT_DIRECTORY)).toEqual([]);
   });
 });
 

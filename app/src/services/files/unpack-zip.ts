@@ -1,6 +1,7 @@
 import type { StoredFile } from "@/platform/file-storage";
 import type { ZipTaskOptions } from "@/platform/zip-archiver";
 import type { ServiceContext } from "@/services/context";
+import { sumValues } from "@/utils/array/arrays";
 
 /** An absolute path, a Windows drive, or a ".." component, with either separator. */
 const ESCAPING_PATH_PATTERN = /^[/\\]|^[a-z]:[/\\]|(^|[/\\])\.\.([/\\]|$)/i;
@@ -47,7 +48,7 @@ export async function unpackZip(
 
   const entryPaths = entries.map((entry) => entry.path);
   if (entryPaths.some((path) => ESCAPING_PATH_PATTERN.test(path))) throw new ZipError("damagedZip");
-  const unpackedBytes = entries.reduce((sum, entry) => sum + entry.sizeBytes, 0);
+  const unpackedBytes = sumValues(entries, (entry) => entry.sizeBytes);
   if (unpackedBytes > maxUnpackedBytes) throw new ZipError("zipTooLarge");
   if (unpackedBytes > (await cache.getFreeBytes())) throw new ZipError("noSpace");
 

@@ -1,10 +1,10 @@
 import type { ServiceContext } from "@/services/context";
 
-const ROOT_DIRECTORY = "gpx";
+export const TEMPORARY_ROOT_DIRECTORY = "temporary";
 
-/** The cache directory of one import or export. */
+/** The cache directory of one import, export, backup or restore. */
 export function getTemporaryDirectory(taskId: string): string {
-  return `${ROOT_DIRECTORY}/${taskId}`;
+  return `${TEMPORARY_ROOT_DIRECTORY}/${taskId}`;
 }
 
 export function deleteTemporaryDirectory(context: ServiceContext, taskId: string): Promise<void> {
@@ -13,7 +13,7 @@ export function deleteTemporaryDirectory(context: ServiceContext, taskId: string
 
 /** At launch, deletes the shared exports and the interrupted imports of earlier runs. */
 export function startTemporaryFileCleanup(context: ServiceContext): () => void {
-  void deleteCacheDirectory(context, ROOT_DIRECTORY);
+  void deleteCacheDirectory(context, TEMPORARY_ROOT_DIRECTORY);
   return () => {};
 }
 
