@@ -9,6 +9,7 @@ import type { IsoDate } from "@/types/records";
 import { findTimeZone } from "@/utils/date/local-date";
 import { calculateDaylight, type Daylight } from "@/utils/plan/daylight";
 import { estimateDuration } from "@/utils/plan/duration";
+import { getElevationCoverage } from "@/utils/plan/elevation-coverage";
 
 interface Props {
   route: RouteLine;
@@ -32,8 +33,9 @@ export function DaylightRow({ route, date }: Props): ReactElement {
   const start = route.geometry[0];
   const end = route.geometry[route.geometry.length - 1];
   const daylight = calculateDaylight(end, date, estimateDuration(route), now);
-  // Without elevations the duration is a lower bound, so the latest start would be too late.
-  const state = daylight.state === "sufficient" && route.ascentM === null ? "unknownClimb" : daylight.state;
+  // A duration that is too short would give a latest start that is too late.
+  const state =
+    daylight.state === "sufficient" && getElevationCoverage(route) !== "complete" ? "unknownClimb" : daylight.state;
   const times = "sunset" in daylight && {
     latestStart: formatter.formatTime(daylight.latestStart, findTimeZone(start)),
     sunrise: formatter.formatTime(daylight.sunrise, findTimeZone(end)),

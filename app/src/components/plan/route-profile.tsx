@@ -8,6 +8,7 @@ import { Notice } from "@/components/status/notice";
 import { SIZE } from "@/constants/dimensions";
 import type { RouteAnalysis } from "@/hooks/plan/useRouteAnalysis";
 import type { RouteLine } from "@/types/plan";
+import { getElevationCoverage } from "@/utils/plan/elevation-coverage";
 
 interface Props {
   route: RouteLine;
@@ -17,16 +18,22 @@ interface Props {
 export function RouteProfile({ route, analysis: { lines, summits, challenges } }: Props): ReactElement {
   const { t } = useTranslation();
   const setScrubbedPosition = useSetAtom(scrubbedPositionAtom);
-  if (route.ascentM === null) {
+  const coverage = getElevationCoverage(route);
+  if (coverage === "none") {
     return <Notice tone="warning" title={t("plan.noElevation.title")} message={t("plan.noElevation.message")} />;
   }
   return (
-    <ElevationProfile
-      lines={lines}
-      summits={summits}
-      highlights={challenges}
-      height={SIZE.compactChart}
-      onScrub={setScrubbedPosition}
-    />
+    <>
+      {coverage === "partial" && (
+        <Notice tone="warning" title={t("plan.partialElevation.title")} message={t("plan.partialElevation.message")} />
+      )}
+      <ElevationProfile
+        lines={lines}
+        summits={summits}
+        highlights={challenges}
+        height={SIZE.compactChart}
+        onScrub={setScrubbedPosition}
+      />
+    </>
   );
 }

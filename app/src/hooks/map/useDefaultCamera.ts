@@ -1,11 +1,12 @@
 import { useQuery } from "@tanstack/react-query";
 
-import { MAP_ZOOM, NO_PADDING } from "@/constants/map";
+import { MAP_ZOOM } from "@/constants/map";
 import { queryKeys } from "@/constants/query-keys";
 import { useServiceContext } from "@/hooks/app/useServiceContext";
 import { useSetting } from "@/hooks/settings/useSetting";
 import { findLastKnownPosition } from "@/services/location/position";
 import type { CameraTarget } from "@/types/map";
+import { fitHeight } from "@/utils/geo/camera";
 
 import { useCoverage } from "./useCoverage";
 
@@ -26,5 +27,5 @@ export function useDefaultCamera(): CameraTarget | null {
   if (position.data) return { center: position.data, zoom: MAP_ZOOM.position };
   if (!position.isFetched || !coverage.isFetched) return null;
   const regionBounds = coverage.data?.at(0);
-  return regionBounds ? { bounds: regionBounds, padding: NO_PADDING } : WORLD_CAMERA;
+  return regionBounds ? fitHeight(regionBounds) : WORLD_CAMERA;
 }

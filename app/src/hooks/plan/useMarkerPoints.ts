@@ -5,6 +5,8 @@ import type { MapViewport, ScreenPoint } from "@/types/map";
 import type { WaypointMarker } from "@/utils/map-style/waypoint-overlay";
 
 interface ProjectedMarker {
+  /** In `markers`. It differs from the waypoint's `order` while a destination has no start. */
+  index: number;
   marker: WaypointMarker;
   point: ScreenPoint;
 }
@@ -21,7 +23,9 @@ export function useMarkerPoints(
     const map = mapRef.current;
     if (!map || !viewport) return;
     let isCurrent = true;
-    Promise.all(markers.map(async (marker) => ({ marker, point: await map.project(marker.position) }))).then(
+    Promise.all(
+      markers.map(async (marker, index) => ({ index, marker, point: await map.project(marker.position) })),
+    ).then(
       (items) => isCurrent && setProjection({ viewport, items }),
       // The native map rejects calls while it unmounts.
       () => isCurrent && setProjection(null),
@@ -33,5 +37,5 @@ export function useMarkerPoints(
 
   if (projection?.viewport !== viewport) return [];
   // A marker outlives a change of its snap, so that a late answer of the router does not end a drag.
-  return projection.items.filter(({ marker }, index) => marker.waypoint === markers.at(index)?.waypoint);
+  return projection.items.filter(({ index, marker }) => marker.waypoint === markers.at(index)?.waypoint);
 }

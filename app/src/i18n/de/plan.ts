@@ -84,6 +84,10 @@ export const plan: typeof en = {
     title: "Für {{maxGrade}} ist ein großer Umweg nötig",
     message: "Ein Weg mit {{grade}} ist {{distance}} kürzer.",
   },
+  partialElevation: {
+    title: "Ein Teil der Höhenmeter ist unbekannt",
+    message: "Entlang dieser Route fehlen Höhenangaben. Sie kann steiler sein und länger dauern als angezeigt.",
+  },
   noElevation: {
     title: "Der Aufstieg ist unbekannt",
     message: "Die Dauer berücksichtigt nur die Distanz. In den Bergen brauchst du deutlich länger.",
@@ -95,7 +99,7 @@ export const plan: typeof en = {
     },
     unknownClimb: {
       title: "Sonnenuntergang um {{sunset}}",
-      description: "Ohne Höhenangaben ist der späteste Start unbekannt",
+      description: "Kein spätester Start, da Höhenangaben fehlen",
     },
     tooLate: {
       title: "Heute reicht das Tageslicht nicht mehr",

@@ -81,6 +81,10 @@ export const plan = {
     title: "Long detour to stay within {{maxGrade}}",
     message: "A {{grade}} way is {{distance}} shorter.",
   },
+  partialElevation: {
+    title: "Part of the climb is unknown",
+    message: "Elevations are missing along this route, so it may be steeper and take longer than shown.",
+  },
   noElevation: {
     title: "The climb is unknown",
     message: "The duration counts the distance only. In the mountains it takes much longer.",

@@ -1,7 +1,8 @@
-import type { LatLon } from "@/types/geo";
+import { NO_PADDING } from "@/constants/map";
+import type { BoundingBox, LatLon } from "@/types/geo";
 import type { CameraTarget, EdgePadding } from "@/types/map";
 
-import { calculateBounds, expandBounds } from "./bounds";
+import { calculateBounds, expandBounds, getCenter } from "./bounds";
 import { getLongitudeScale, METERS_PER_DEGREE } from "./distance";
 
 const DEFAULT_PADDING: EdgePadding = { top: 32, right: 32, bottom: 40, left: 32 };
@@ -12,6 +13,13 @@ const WORLD_WIDTH_DP_AT_ZOOM_0 = 512;
 /** The camera that shows all of `points`, which must not be empty. */
 export function fitPoints(points: LatLon[], padding: Partial<EdgePadding> = {}): CameraTarget {
   return { bounds: expandBounds(calculateBounds(points), MARGIN_M), padding: { ...DEFAULT_PADDING, ...padding } };
+}
+
+/** The camera at which `bounds` fills the height of the map. A wide region is cropped at its sides. */
+export function fitHeight(bounds: BoundingBox): CameraTarget {
+  const [, south, , north] = bounds;
+  const [west, , east] = expandBounds(calculateBounds([getCenter(bounds)]), MARGIN_M);
+  return { bounds: [west, south, east, north], padding: NO_PADDING };
 }
 
 export function calculateMetersPerDp(lat: number, zoom: number): number {

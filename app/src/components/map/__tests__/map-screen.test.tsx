@@ -55,8 +55,10 @@ describe("the opening view", () => {
     expect(await findInitialCamera()).toMatchObject({ center: ORIGIN });
   });
 
-  it("is the server's coverage when the position is unknown too", async () => {
-    expect(await findInitialCamera()).toMatchObject({ bounds: REGION_BOUNDS });
+  it("spans the server's coverage from south to north when the position is unknown too", async () => {
+    expect(await findInitialCamera()).toMatchObject({
+      bounds: [expect.closeTo(9.555), 47.04, expect.closeTo(9.555), 47.27],
+    });
   });
 
   it("is stored when the camera moves", async () => {

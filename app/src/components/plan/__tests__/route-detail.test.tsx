@@ -54,6 +54,12 @@ test("a route without elevations says that its duration is too short", async () 
   expect(screen.getByText("The climb is unknown")).toBeOnTheScreen();
 });
 
+test("a route that leaves the elevation data says that its climb is incomplete", async () => {
+  await renderDetail({ geometry: [createPoint(0, 0, 1000), createPoint(1000, 0, 1100), createPoint(2000)] });
+
+  expect(screen.getByText("Part of the climb is unknown")).toBeOnTheScreen();
+});
+
 test("a route is exported through the share sheet", async () => {
   const { platform } = await renderDetail();
 

@@ -178,6 +178,18 @@ test("a route to a given destination can start from the user's position", async 
   ]);
 });
 
+test("a destination without a start can be deleted on the map", async () => {
+  const destination = { lat: 47.1, lon: 9.6, name: "Testhorn" };
+  await renderEditor({ destination });
+  const viewport = { center: destination, zoom: 13, bearing: 0, bounds: [9.58, 47.08, 9.62, 47.12] };
+  fireEvent(screen.getByTestId("map"), "viewportChange", viewport);
+  fireEvent(await screen.findByRole("button", { name: /2.*Testhorn/ }), "accessibilityAction");
+
+  await pressButton("Delete");
+
+  expect(countMarkers()).toBe(0);
+});
+
 test("the waypoint list deletes a waypoint", async () => {
   await renderEditor();
   await tapMap(0, 2000, 3000);

@@ -5,7 +5,7 @@ import { ChallengePanel } from "@/components/plan/challenge-panel";
 import { GradePanel } from "@/components/plan/grade-panel";
 import { RoutePoiPanel } from "@/components/plan/route-poi-panel";
 import { SafetyNotice } from "@/components/status/safety-notice";
-import { SPACING } from "@/constants/dimensions";
+import { DISABLED_OPACITY, SPACING } from "@/constants/dimensions";
 import { useAppTheme } from "@/hooks/app/useAppTheme";
 import type { RouteEditorState } from "@/hooks/plan/useRouteEditor";
 import type { LatLon } from "@/types/geo";
@@ -27,12 +27,12 @@ export function EditorDetails({ editor, onShowOnMap, onStartSet }: Props): React
       <OptionsPanel editor={editor} />
       {markers.length > 0 && <WaypointPanel editor={editor} onStartSet={onStartSet} />}
       {routing.displayedRoute && (
-        <>
+        <View aria-busy={routing.isPending} style={[styles.results, routing.isPending && styles.outdated]}>
           <GradePanel pathGrades={routing.displayedRoute.pathGrades} />
           <ChallengePanel challenges={analysis.challenges} onShowOnMap={onShowOnMap} />
           <RoutePoiPanel analysis={analysis} onShowOnMap={onShowOnMap} />
           <SafetyNotice />
-        </>
+        </View>
       )}
     </View>
   );
@@ -40,4 +40,6 @@ export function EditorDetails({ editor, onShowOnMap, onStartSet }: Props): React
 
 const styles = StyleSheet.create({
   details: { flexGrow: 1, gap: SPACING.md, padding: SPACING.md },
+  results: { gap: SPACING.md },
+  outdated: { opacity: DISABLED_OPACITY },
 });

@@ -76,15 +76,15 @@ export function EditorMap({ mapRef, editor, initialCamera, bottomInset, onLocate
       ]}
       bottomButtons={[{ icon: "crosshairs", label: t("map.recenter"), onPress: () => void showUserPosition() }]}
     >
-      {markerPoints.map(({ marker, point }) => (
+      {markerPoints.map(({ index, marker, point }) => (
         <WaypointHandle
           key={marker.waypoint.order}
           point={point}
           label={getWaypointLabel(marker.waypoint, t)}
           color={getMarkerColor(marker)}
-          onPress={() => setSelectedIndex(marker.waypoint.order)}
-          onLongPress={() => editWaypoints((waypoints) => removeWaypoint(waypoints, marker.waypoint.order))}
-          onDrop={(dropPoint) => void moveToPoint(marker.waypoint.order, dropPoint)}
+          onPress={() => setSelectedIndex(index)}
+          onLongPress={() => editWaypoints((waypoints) => removeWaypoint(waypoints, index))}
+          onDrop={(dropPoint) => void moveToPoint(index, dropPoint)}
         />
       ))}
       {selectedIndex !== null && (

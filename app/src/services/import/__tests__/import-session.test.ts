@@ -6,7 +6,7 @@ import { findHike, findTrack } from "@/db/hike-repository";
 import { findRoute } from "@/db/route-repository";
 import { TEMPORARY_ROOT_DIRECTORY } from "@/services/files/temporary-files";
 import { createTestContext } from "@/test/context";
-import { START_TIME } from "@/test/fixtures/geo";
+import { createPoint, START_TIME } from "@/test/fixtures/geo";
 import { createDayTrack, createGpxFile, encodeText } from "@/test/fixtures/gpx";
 import { saveHike } from "@/test/fixtures/hikes";
 
@@ -274,4 +274,12 @@ describe("saving", () => {
 
     expect(await saving).toEqual({ status: "cancelled", records: [] });
   });
+});
+
+it("offers a track with only a few timed points as a planned route", async () => {
+  const points = [0, null, null, null, 900].map((timeS, index) => createPoint(index * 100, 0, null, timeS));
+
+  const [candidate] = await readCandidates([createGpxFile("drawn.gpx", { Drawn: [points] })]);
+
+  expect(candidate.target).toBe("route");
 });

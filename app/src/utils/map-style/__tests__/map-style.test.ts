@@ -6,9 +6,13 @@ import { MAP_FONTS } from "@/constants/map-fonts";
 import { createPoi } from "@/test/fixtures/map-data";
 import type { UnitSystem } from "@/types/settings";
 
-import { createRouteOverlay, createTrackOverlay } from "../line-overlays";
+import { createScrubOverlay } from "../dot-overlay";
+import { createIconOverlay } from "../icon-overlay";
+import { createRouteOverlay, createTrackOverlay, createTrackTailOverlay } from "../line-overlays";
 import { createMapStyle } from "../map-style";
 import { createPoiOverlay } from "../poi-overlay";
+import { createPositionOverlay } from "../position-overlay";
+import { createWaypointOverlay } from "../waypoint-overlay";
 import { createZoneOverlay } from "../zone-overlay";
 
 const PEAK = createPoi({ name: "Naafkopf", eleM: 2571 });
@@ -20,6 +24,11 @@ function createStyleWithOverlays(options: { units?: UnitSystem; relief?: boolean
     createZoneOverlay([], "2026-07-01"),
     createRouteOverlay(null),
     createTrackOverlay([]),
+    createTrackTailOverlay([]),
+    createPositionOverlay(null),
+    createWaypointOverlay([]),
+    createIconOverlay("challenge", []),
+    createScrubOverlay(null),
     createPoiOverlay([], "metric", new Set()),
   ];
   for (const { id, data, layers } of overlays) {
