@@ -51,7 +51,7 @@ export class GpsSimulator {
     this.setLine(line);
   }
 
-  /** Places the hiker at the start of `line`, standing still. */
+  /** Moves the hiker to the start of `line`, standing still. */
   setLine(line: LatLonEle[]): void {
     Object.assign(this.walk, { line, distanceM: 0, isWalking: false, offset: null });
     // The scale needs two points.

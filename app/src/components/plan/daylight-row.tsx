@@ -25,7 +25,7 @@ const APPEARANCES: Record<Daylight["state"] | "unknownClimb", Pick<ListRowProps,
   polarNight: { icon: "weather-night", tone: "warning" },
 };
 
-/** The latest start that ends before sunset. Each time is local to the place where it applies. */
+/** The latest start that ends before sunset. Each time is in the time zone of its position. */
 export function DaylightRow({ route, date }: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();

@@ -13,7 +13,7 @@ interface Props {
   actions: RecordingActions;
 }
 
-/** The buttons of both statuses share one place, so a double tap would finish the hike or undo Resume. */
+/** The buttons of both statuses have the same position, so a double tap would finish the hike or undo Resume. */
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export function RecordingButtons({ status, actions }: Props): ReactElement {

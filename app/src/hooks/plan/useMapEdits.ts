@@ -7,7 +7,7 @@ import type { LatLon } from "@/types/geo";
 import type { MapViewport, ScreenPoint } from "@/types/map";
 import { calculateMetersPerDp } from "@/utils/geo/camera";
 import { calculateDistance } from "@/utils/geo/distance";
-import { addWaypoint, findInsertion, insertVia, moveWaypoint, type Place } from "@/utils/plan/waypoints";
+import { addWaypoint, findInsertion, insertVia, moveWaypoint, type NamedPosition } from "@/utils/plan/waypoints";
 
 import type { RouteEditorState } from "./useRouteEditor";
 
@@ -26,7 +26,7 @@ export function useMapEdits(
   const findPoiAt = usePoiHitTest(mapRef, viewport);
   const hitRadiusM = viewport ? MAP_TAP_RADIUS * calculateMetersPerDp(viewport.center.lat, viewport.zoom) : 0;
 
-  async function findPlace(position: LatLon, point: ScreenPoint): Promise<Place> {
+  async function snapToPoi(position: LatLon, point: ScreenPoint): Promise<NamedPosition> {
     const poi = await findPoiAt(position, point);
     // A label reaches far from its POI, and must not attract the waypoint.
     if (!poi || calculateDistance(poi, position) > hitRadiusM) return position;
@@ -35,18 +35,18 @@ export function useMapEdits(
 
   return {
     async addAtPoint(position, point) {
-      const place = await findPlace(position, point);
+      const target = await snapToPoi(position, point);
       const insertion = routing.route && findInsertion(routing.route, position, hitRadiusM);
       if (!insertion) {
-        editWaypoints((waypoints) => addWaypoint(waypoints, place));
+        editWaypoints((waypoints) => addWaypoint(waypoints, target));
         return;
       }
-      editWaypoints((waypoints) => insertVia(waypoints, insertion.index, place.name ? place : insertion.position));
+      editWaypoints((waypoints) => insertVia(waypoints, insertion.index, target.name ? target : insertion.position));
     },
     async moveToPoint(index, point) {
       if (!mapRef.current) return;
-      const place = await findPlace(await mapRef.current.unproject(point), point);
-      editWaypoints((waypoints) => moveWaypoint(waypoints, index, place));
+      const target = await snapToPoi(await mapRef.current.unproject(point), point);
+      editWaypoints((waypoints) => moveWaypoint(waypoints, index, target));
     },
   };
 }

@@ -85,7 +85,7 @@ export const plan: typeof en = {
     message: "Ein Weg mit {{grade}} ist {{distance}} kürzer.",
   },
   partialElevation: {
-    title: "Ein Teil der Höhenmeter ist unbekannt",
+    title: "Ein Teil des Aufstiegs ist unbekannt",
     message: "Entlang dieser Route fehlen Höhenangaben. Sie kann steiler sein und länger dauern als angezeigt.",
   },
   noElevation: {

@@ -12,7 +12,7 @@ import { getCellBounds, getCellId } from "@/utils/geo/grid";
 import type { Dataset } from "./datasets";
 
 const MAX_CONCURRENT_REQUESTS = 4;
-/** The server's timeout where the cache can answer in its place. */
+/** The request timeout for a cell that has a cached copy as a fallback. */
 const CACHED_CELL_TIMEOUT_MS = 4 * SECOND_MS;
 
 interface LoadOptions {

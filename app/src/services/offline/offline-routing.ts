@@ -12,7 +12,7 @@ import { getTilePath } from "@/utils/offline/tile-paths";
 import { RoutingGraph } from "@/utils/routing/graph";
 import { GRAPH_ZOOM } from "@/utils/routing/graph-tile";
 import { planRoute } from "@/utils/routing/planner";
-import { selectGraphTiles, type OfflineRouteRequest } from "@/utils/routing/request";
+import { selectGraphTiles, type RoutingRequest } from "@/utils/routing/request";
 import { RouteError } from "@/utils/routing/route-error";
 import { MAX_SNAP_DISTANCE_M } from "@/utils/routing/snapping";
 
@@ -27,13 +27,13 @@ interface StoredGraph {
 const graphCacheAtom = atom<{ revision: string; tileKeys: Set<string>; graph: RoutingGraph } | null>(null);
 
 /** Whether the graph tile of every waypoint is downloaded. */
-export function canRouteOffline(context: ServiceContext, { waypoints }: OfflineRouteRequest): boolean {
+export function canRouteOffline(context: ServiceContext, { waypoints }: RoutingRequest): boolean {
   const { hasTile } = readStoredGraph(context);
   return waypoints.every((waypoint) => hasTile(findTile(waypoint, GRAPH_ZOOM)));
 }
 
 /** Routes on the downloaded graph. Throws a RouteError, or a ConnectionError if only the server could tell. */
-export async function findOfflineRoute(context: ServiceContext, request: OfflineRouteRequest): Promise<RouteResponse> {
+export async function findOfflineRoute(context: ServiceContext, request: RoutingRequest): Promise<RouteResponse> {
   const graph = await runWithTileLock(context, () => loadGraph(context, request));
   try {
     return planRoute(graph, request);
@@ -46,7 +46,7 @@ export async function findOfflineRoute(context: ServiceContext, request: Offline
   }
 }
 
-async function loadGraph(context: ServiceContext, request: OfflineRouteRequest): Promise<RoutingGraph> {
+async function loadGraph(context: ServiceContext, request: RoutingRequest): Promise<RoutingGraph> {
   const { revision, hasTile } = readStoredGraph(context);
   const tileKeys = selectGraphTiles(request, hasTile).map(getGraphTileKey);
   const cached = context.store.get(graphCacheAtom);
@@ -58,7 +58,7 @@ async function loadGraph(context: ServiceContext, request: OfflineRouteRequest):
   return graph;
 }
 
-function hasTilesAroundWaypoints(context: ServiceContext, { waypoints }: OfflineRouteRequest): boolean {
+function hasTilesAroundWaypoints(context: ServiceContext, { waypoints }: RoutingRequest): boolean {
   const bounds = expandBounds(calculateBounds(waypoints), MAX_SNAP_DISTANCE_M);
   return listTiles(bounds, GRAPH_ZOOM).every(readStoredGraph(context).hasTile);
 }

@@ -6,10 +6,10 @@ import type { ServiceContext } from "@/services/context";
 import { canRouteOffline, findOfflineRoute } from "@/services/offline/offline-routing";
 import type { RouteResponse } from "@/types/api";
 import { isRouteErrorCode } from "@/utils/plan/routing-failure";
-import { checkRequestLimits, type OfflineRouteRequest } from "@/utils/routing/request";
+import { checkRequestLimits, type RoutingRequest } from "@/utils/routing/request";
 import { RouteError } from "@/utils/routing/route-error";
 
-/** The server's timeout where the phone can answer in its place. */
+/** The request timeout where the phone's router is a fallback. */
 const DOWNLOADED_AREA_TIMEOUT_MS = 3 * SECOND_MS;
 
 /**
@@ -18,7 +18,7 @@ const DOWNLOADED_AREA_TIMEOUT_MS = 3 * SECOND_MS;
  */
 export async function requestRoute(
   context: ServiceContext,
-  request: OfflineRouteRequest,
+  request: RoutingRequest,
   signal: AbortSignal,
 ): Promise<RouteResponse> {
   checkRequestLimits(request);
@@ -33,7 +33,7 @@ export async function requestRoute(
 
 async function requestServerRoute(
   { api, store }: ServiceContext,
-  request: OfflineRouteRequest,
+  request: RoutingRequest,
   options: RequestOptions,
 ): Promise<RouteResponse> {
   if (!store.get(isOnlineAtom)) throw new ConnectionError("The server is unreachable.");

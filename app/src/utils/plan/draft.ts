@@ -5,17 +5,17 @@ import type { RouteDraft } from "@/types/plan";
 import type { IsoDate, PlannedRoute, Waypoint } from "@/types/records";
 import { getToday } from "@/utils/date/local-date";
 import { calculateCumulativeDistances } from "@/utils/geo/distance";
-import type { OfflineRouteRequest } from "@/utils/routing/request";
+import type { RoutingRequest } from "@/utils/routing/request";
 
-import { createLoneDestination, insertVia, renumberWaypoints, reverseWaypoints } from "./waypoints";
+import { createDestinationOnly, insertVia, renumberWaypoints, reverseWaypoints } from "./waypoints";
 
 const MIN_SAMPLE_SPACING_M = 1000;
 const MAX_SAMPLED_LEG_COUNT = 20;
 
 export function createDraft(destination?: LatLon & { name: string | null }): RouteDraft {
-  const place = destination && { lat: destination.lat, lon: destination.lon, name: destination.name ?? undefined };
+  const position = destination && { lat: destination.lat, lon: destination.lon, name: destination.name ?? undefined };
   return {
-    waypoints: place ? createLoneDestination(place) : [],
+    waypoints: position ? createDestinationOnly(position) : [],
     isRoundTrip: false,
     maxGrade: DEFAULT_MAX_GRADE,
     plannedDate: getToday(),
@@ -32,7 +32,7 @@ export function createDraftFromRoute(route: PlannedRoute): RouteDraft {
   };
 }
 
-/** The date for which a route is checked: a planned date that has passed gives way to today. */
+/** The date for which a route is checked: the planned date, or today once that has passed. */
 export function getEffectiveDate(plannedDate: IsoDate, today: IsoDate): IsoDate {
   return plannedDate < today ? today : plannedDate;
 }
@@ -45,7 +45,7 @@ export function reverseDraft({ waypoints, isRoundTrip }: RouteDraft, route: Rout
   return insertVia(waypoints, 1, { lat, lon });
 }
 
-export function createRouteRequest({ waypoints, isRoundTrip, maxGrade }: RouteDraft): OfflineRouteRequest {
+export function createRouteRequest({ waypoints, isRoundTrip, maxGrade }: RouteDraft): RoutingRequest {
   return { waypoints: waypoints.map(({ lat, lon }) => ({ lat, lon })), roundTrip: isRoundTrip, maxGrade };
 }
 

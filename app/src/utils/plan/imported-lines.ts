@@ -6,7 +6,7 @@ import { calculateStatistics } from "@/utils/track/statistics";
 
 /** Up to this gap between two track segments, the hiker only paused and the way continues. */
 const MAX_BRIDGED_GAP_M = 200;
-/** A shorter line beside longer ones is a stray fix, such as from switching on the device at home. */
+/** A shorter line beside longer ones is an outlier, such as from switching on the device at home. */
 const MIN_LINE_LENGTH_M = 50;
 const MAX_UNSIMPLIFIED_POINT_COUNT = 10_000;
 const SIMPLIFICATION_TOLERANCE_M = 2;

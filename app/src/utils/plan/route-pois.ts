@@ -3,31 +3,30 @@ import type { LatLon } from "@/types/geo";
 import type { RoutePoi } from "@/types/plan";
 import { findMinimum } from "@/utils/array/arrays";
 import { LineIndex } from "@/utils/geo/line-index";
+import { SUMMIT_RADIUS_M } from "@/utils/summit/detection";
 
 export const MAX_POI_OFFSET_M = 100;
-/** A route that passes a peak further off does not climb it. */
-const MAX_SUMMIT_OFFSET_M = 50;
 /** Passes that are equally close within this tolerance count as the same way, walked twice. */
 const PASS_TOLERANCE_M = 5;
-/** Within this distance, POIs of one kind and name are one place, such as a bus stop on both sides of a road. */
+/** Within this distance, POIs of one kind and name are duplicates, such as a bus stop on both sides of a road. */
 const MERGE_DISTANCE_M = 300;
 /** Villages have dozens of these, which are worth a row only if they have a name. */
-const KINDS_THAT_NEED_A_NAME: PoiKind[] = ["parking", "transit_stop", "saddle"];
+const KINDS_REQUIRING_NAME: PoiKind[] = ["parking", "transit_stop", "saddle"];
 
 /** The POIs beside `geometry`, in walking order. `distancesM` is cumulative. */
 export function findRoutePois(pois: Poi[], geometry: LatLon[], distancesM: number[]): RoutePoi[] {
   const lineIndex = new LineIndex(geometry);
   const routePois = pois
-    .filter((poi) => poi.name !== null || !KINDS_THAT_NEED_A_NAME.includes(poi.kind))
+    .filter((poi) => poi.name !== null || !KINDS_REQUIRING_NAME.includes(poi.kind))
     .flatMap((poi) => locatePoi(poi, lineIndex, distancesM) ?? [])
     .sort((first, second) => first.routeDistanceM - second.routeDistanceM);
-  return routePois.filter((poi) => routePois.find((other) => isSamePlace(poi, other)) === poi);
+  return routePois.filter((poi) => routePois.find((other) => isDuplicatePoi(poi, other)) === poi);
 }
 
 /** The peaks that the route climbs, the highest first. */
 export function listRouteSummits(routePois: RoutePoi[]): RoutePoi[] {
   return routePois
-    .filter(({ kind, offsetM }) => kind === "peak" && offsetM <= MAX_SUMMIT_OFFSET_M)
+    .filter(({ kind, offsetM }) => kind === "peak" && offsetM <= SUMMIT_RADIUS_M)
     .sort((first, second) => (second.eleM ?? 0) - (first.eleM ?? 0));
 }
 
@@ -41,7 +40,7 @@ function locatePoi(poi: Poi, lineIndex: LineIndex, distancesM: number[]): RouteP
   return { ...poi, routeDistanceM, offsetM: closest.distanceM };
 }
 
-function isSamePlace(first: RoutePoi, second: RoutePoi): boolean {
+function isDuplicatePoi(first: RoutePoi, second: RoutePoi): boolean {
   const isNear = Math.abs(first.routeDistanceM - second.routeDistanceM) <= MERGE_DISTANCE_M;
   return isNear && first.kind === second.kind && first.name === second.name;
 }

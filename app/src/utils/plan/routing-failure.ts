@@ -18,7 +18,7 @@ export interface RoutingFailure {
   requiredGrade: Grade | null;
 }
 
-/** Whether `code` is a verdict on the waypoints, as opposed to a fault of the server. */
+/** Whether `code` rejects the waypoints, as opposed to reporting a server error. */
 export function isRouteErrorCode(code: string): code is RouteErrorCode {
   return ROUTE_ERROR_CODES.some((routeErrorCode) => routeErrorCode === code);
 }

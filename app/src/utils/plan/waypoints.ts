@@ -8,11 +8,11 @@ import { LineIndex } from "@/utils/geo/line-index";
 /** Up to this snap distance a waypoint counts as lying on the route. */
 const MAX_SILENT_SNAP_M = 50;
 
-export type Place = Pick<Waypoint, "lat" | "lon" | "name">;
+export type NamedPosition = Pick<Waypoint, "lat" | "lon" | "name">;
 
 /** A route that has its destination and still needs a start. */
-export function createLoneDestination(place: Place): Waypoint[] {
-  return [{ ...place, kind: "destination", order: 1 }];
+export function createDestinationOnly(position: NamedPosition): Waypoint[] {
+  return [{ ...position, kind: "destination", order: 1 }];
 }
 
 export function hasStart(waypoints: Waypoint[]): boolean {
@@ -20,22 +20,22 @@ export function hasStart(waypoints: Waypoint[]): boolean {
 }
 
 /** Sets the start if there is none, and else appends a destination. */
-export function addWaypoint(waypoints: Waypoint[], place: Place): Waypoint[] {
-  if (!hasStart(waypoints)) return prependStart(waypoints, place);
-  return renumberWaypoints([...waypoints, { ...place, kind: "destination" }]);
+export function addWaypoint(waypoints: Waypoint[], position: NamedPosition): Waypoint[] {
+  if (!hasStart(waypoints)) return prependStart(waypoints, position);
+  return renumberWaypoints([...waypoints, { ...position, kind: "destination" }]);
 }
 
-export function prependStart(waypoints: Waypoint[], place: Place): Waypoint[] {
-  return renumberWaypoints([{ ...place, kind: "start" }, ...waypoints]);
+export function prependStart(waypoints: Waypoint[], position: NamedPosition): Waypoint[] {
+  return renumberWaypoints([{ ...position, kind: "start" }, ...waypoints]);
 }
 
-export function insertVia(waypoints: Waypoint[], index: number, place: Place): Waypoint[] {
-  return renumberWaypoints([...waypoints.slice(0, index), { ...place, kind: "via" }, ...waypoints.slice(index)]);
+export function insertVia(waypoints: Waypoint[], index: number, position: NamedPosition): Waypoint[] {
+  return renumberWaypoints([...waypoints.slice(0, index), { ...position, kind: "via" }, ...waypoints.slice(index)]);
 }
 
-export function moveWaypoint(waypoints: Waypoint[], movedIndex: number, place: Place): Waypoint[] {
+export function moveWaypoint(waypoints: Waypoint[], movedIndex: number, position: NamedPosition): Waypoint[] {
   return waypoints.map((waypoint, index) =>
-    index === movedIndex ? { ...place, kind: waypoint.kind, order: waypoint.order } : waypoint,
+    index === movedIndex ? { ...position, kind: waypoint.kind, order: waypoint.order } : waypoint,
   );
 }
 

@@ -3,7 +3,7 @@ import { findMinimum, sumValues } from "@/utils/array/arrays";
 
 import { HARDEST_GRADE, toGrade, toGradeNumber } from "./grade-numbers";
 import type { RoutingGraph } from "./graph";
-import { checkRequestLimits, checkRouteDistance, type OfflineRouteRequest } from "./request";
+import { checkRequestLimits, checkRouteDistance, type RoutingRequest } from "./request";
 import { createRouteResponse } from "./response";
 import { findLegs } from "./search";
 import { type Snap, snapWaypoints } from "./snapping";
@@ -21,7 +21,7 @@ interface Route {
 }
 
 /** Answers `request` as POST /route does. Throws RouteError. */
-export function planRoute(graph: RoutingGraph, request: OfflineRouteRequest): RouteResponse {
+export function planRoute(graph: RoutingGraph, request: RoutingRequest): RouteResponse {
   checkRequestLimits(request);
   const maxGrade = toGradeNumber(request.maxGrade);
   const snaps = snapWaypoints(graph, request.waypoints, maxGrade);

@@ -10,13 +10,14 @@ import { RouteError } from "./route-error";
 
 const SEARCH_MARGIN_M = 10_000;
 
-export type OfflineRouteRequest = Required<Omit<RouteRequest, "bbox">>;
+/** A request that both the server and the phone can answer. */
+export type RoutingRequest = Required<Omit<RouteRequest, "bbox">>;
 
 /**
  * The stored graph tiles that `request` needs, in a stable order.
  * Throws a RouteError if the request exceeds a limit, or if a waypoint's tile is not stored.
  */
-export function selectGraphTiles(request: OfflineRouteRequest, isStored: (tile: TileId) => boolean): TileId[] {
+export function selectGraphTiles(request: RoutingRequest, isStored: (tile: TileId) => boolean): TileId[] {
   checkRequestLimits(request);
   const index = request.waypoints.findIndex((waypoint) => !isStored(findTile(waypoint, GRAPH_ZOOM)));
   if (index >= 0) throw new RouteError("outside_coverage", `waypoints[${index}] lies outside the stored tiles.`, index);
@@ -24,7 +25,7 @@ export function selectGraphTiles(request: OfflineRouteRequest, isStored: (tile: 
 }
 
 /** Throws a RouteError if the request exceeds a limit even on straight lines. */
-export function checkRequestLimits({ waypoints, roundTrip }: OfflineRouteRequest): void {
+export function checkRequestLimits({ waypoints, roundTrip }: RoutingRequest): void {
   if (waypoints.length > MAX_WAYPOINT_COUNT) {
     const message = `waypoints has ${waypoints.length} items; the limit is ${MAX_WAYPOINT_COUNT}.`;
     throw new RouteError("too_many_waypoints", message);

@@ -13,7 +13,7 @@ interface Props {
   failure: RoutingFailure;
 }
 
-/** Says why there is no route, and offers the most likely remedy. */
+/** Says why there is no route, and offers the action that most likely resolves it. */
 export function RoutingFailureNotice({
   editor,
   failure: { cause, waypointIndex, requiredGrade },

@@ -46,7 +46,7 @@ test("a long gap splits the route and is not counted", async () => {
   ]);
 });
 
-test("a stray fix far from the track becomes no route", async () => {
+test("an outlier far from the track becomes no route", async () => {
   const { routes } = await importSegments(createSegment(-20_000), createSegment(0, 1000));
 
   expect(routes).toMatchObject([{ name: "Ridge", distanceM: expect.closeTo(1000) }]);

@@ -7,8 +7,8 @@ import { addWaypoint } from "../waypoints";
 
 const [A, B, C] = [createPoint(0), createPoint(1000), createPoint(500, 500)];
 
-function listReversedLongitudes(places, isRoundTrip, route = null) {
-  return reverseDraft({ waypoints: places.reduce(addWaypoint, []), isRoundTrip }, route).map(({ lon }) => lon);
+function listReversedLongitudes(positions, isRoundTrip, route = null) {
+  return reverseDraft({ waypoints: positions.reduce(addWaypoint, []), isRoundTrip }, route).map(({ lon }) => lon);
 }
 
 test("a reversed one-way route starts at its destination", () => {

@@ -14,7 +14,7 @@ function describeWaypoints(waypoints) {
   return waypoints.map(({ order, name, kind }) => `${order} ${name} ${kind}`);
 }
 
-test("the first place is the start, and later ones are destinations", () => {
+test("the first position is the start, and later ones are destinations", () => {
   expect(describeWaypoints(createWaypoints("A", "B", "C"))).toEqual([
     "0 A start",
     "1 B destination",
@@ -22,7 +22,7 @@ test("the first place is the start, and later ones are destinations", () => {
   ]);
 });
 
-test("the next place replaces a deleted start", () => {
+test("the next position replaces a deleted start", () => {
   const waypoints = addWaypoint(removeWaypoint(createWaypoints("A", "B"), 0), createPlace("C"));
 
   expect(describeWaypoints(waypoints)).toEqual(["0 C start", "1 B destination"]);

@@ -2,13 +2,13 @@ import { GRAPH_TILES, ROUTING_CASES } from "@/test/fixtures/routing-vectors";
 
 import { RoutingGraph } from "../graph";
 import { planRoute } from "../planner";
-import type { OfflineRouteRequest } from "../request";
+import type { RoutingRequest } from "../request";
 import { RouteError } from "../route-error";
 
 const graph = new RoutingGraph(GRAPH_TILES);
 
 /** The equivalent of `summarize_result` in the server's write_vectors.py. */
-function summarizeResult(routingGraph: RoutingGraph, request: OfflineRouteRequest) {
+function summarizeResult(routingGraph: RoutingGraph, request: RoutingRequest) {
   try {
     const { geometry, ...summary } = planRoute(routingGraph, request);
     return roundNumbers({ ...summary, middlePoint: geometry[Math.floor(geometry.length / 2)] });
