@@ -56,7 +56,7 @@ test("downloading a route", async ({ page }) => {
   await captureScreen(page, "offline-route-list");
 
   await openTab(page, "Settings");
-  await getButton(page, /^Offline areas/).scrollIntoViewIfNeeded();
+  await getButton(page, /^Offline areas/).evaluate((row) => row.scrollIntoView({ block: "center" }));
   await captureScreen(page, "offline-settings");
 
   await blockApi(page);
