@@ -2,6 +2,7 @@ import { startTemporaryFileCleanup } from "@/services/files/temporary-files";
 
 import { startConnectionMonitor } from "./connection/connection-monitor";
 import type { ServiceContext } from "./context";
+import { startQueryFocusTracking } from "./foreground";
 import { startLocationAccessMonitor } from "./location/access-monitor";
 import { startOfflineDownloads } from "./offline/offline-job";
 import { startPhotoRecovery } from "./photo/add-photos";
@@ -13,6 +14,7 @@ import { startSyncJob } from "./sync/sync-job";
 type BackgroundJob = (context: ServiceContext) => () => void;
 
 const BACKGROUND_JOBS: BackgroundJob[] = [
+  startQueryFocusTracking,
   startConnectionMonitor,
   startLocationAccessMonitor,
   startRecordingMonitor,

@@ -1,11 +1,22 @@
-import { AppState } from "react-native";
+import { focusManager } from "@tanstack/react-query";
+import { AppState, type AppStateStatus } from "react-native";
+
+/** Calls `listener` when the app enters or leaves the foreground. Returns a function that unsubscribes. */
+export function subscribeToAppState(listener: (state: AppStateStatus) => void): () => void {
+  const subscription = AppState.addEventListener("change", listener);
+  return () => subscription.remove();
+}
 
 /** Calls `listener` when the app returns to the foreground. Returns a function that unsubscribes. */
 export function subscribeToForeground(listener: () => void): () => void {
-  const subscription = AppState.addEventListener("change", (state) => {
+  return subscribeToAppState((state) => {
     if (state === "active") listener();
   });
-  return () => subscription.remove();
+}
+
+/** Suspends the polling queries in the background, and refreshes the stale ones on each return. */
+export function startQueryFocusTracking(): () => void {
+  return subscribeToAppState((state) => focusManager.setFocused(state !== "background"));
 }
 
 /** Calls `runCheck` now, on each return to the foreground, and every `intervalMs` there. Returns a stop function. */

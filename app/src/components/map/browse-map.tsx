@@ -69,7 +69,7 @@ export function BrowseMap({ initialCamera }: Props): ReactElement {
   });
 
   async function recenterMap(): Promise<void> {
-    if (await locateUser()) startFollowing();
+    if (position ?? (await locateUser())) startFollowing();
   }
 
   function handleViewportChange(nextViewport: MapViewport): void {

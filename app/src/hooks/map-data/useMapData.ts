@@ -3,8 +3,10 @@ import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { queryKeys } from "@/constants/query-keys";
 import { useServiceContext } from "@/hooks/app/useServiceContext";
 import { loadMapData } from "@/services/map-data/cell-cache";
-import { getRefreshInterval, type Dataset } from "@/services/map-data/datasets";
+import type { Dataset } from "@/services/map-data/datasets";
 import type { Freshness, GridCell } from "@/types/map-data";
+
+import { useRefreshInterval } from "./useRefreshInterval";
 
 const NO_ITEMS: never[] = [];
 
@@ -23,7 +25,7 @@ export function useMapData<Item>(dataset: Dataset<Item>, cells: GridCell[]): Map
     queryKey: queryKeys[dataset.name](cells),
     queryFn: () => loadMapData(context, dataset, cells),
     placeholderData: keepPreviousData,
-    refetchInterval: ({ state }) => getRefreshInterval(dataset, state.data?.freshness),
+    refetchInterval: useRefreshInterval(dataset),
   });
   const loadedFreshness = data && !isPlaceholderData ? data.freshness : null;
 

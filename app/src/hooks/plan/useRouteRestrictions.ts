@@ -3,7 +3,8 @@ import { useQuery } from "@tanstack/react-query";
 import { queryKeys } from "@/constants/query-keys";
 import { useServiceContext } from "@/hooks/app/useServiceContext";
 import { useToday } from "@/hooks/app/useToday";
-import { getRefreshInterval, ZONES } from "@/services/map-data/datasets";
+import { useRefreshInterval } from "@/hooks/map-data/useRefreshInterval";
+import { ZONES } from "@/services/map-data/datasets";
 import { checkRouteRestrictions } from "@/services/plan/route-restrictions";
 import type { RouteSummary } from "@/types/records";
 import { getEffectiveDate } from "@/utils/plan/draft";
@@ -12,11 +13,12 @@ import { getEffectiveDate } from "@/utils/plan/draft";
 export function useRouteRestrictions(route: RouteSummary): { zoneCount: number; isUnchecked: boolean } {
   const context = useServiceContext();
   const date = getEffectiveDate(route.plannedDate, useToday());
+  const getRefreshInterval = useRefreshInterval(ZONES);
   const { data, isError } = useQuery({
     queryKey: queryKeys.routeRestrictions(route.id, route.updatedAt, date),
     queryFn: () => checkRouteRestrictions(context, route.id, date),
-    staleTime: ({ state }) => getRefreshInterval(ZONES, state.data?.freshness),
-    refetchInterval: ({ state }) => getRefreshInterval(ZONES, state.data?.freshness),
+    staleTime: getRefreshInterval,
+    refetchInterval: getRefreshInterval,
   });
 
   return {

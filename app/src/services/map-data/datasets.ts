@@ -1,12 +1,9 @@
 import { fetchPois, fetchZones, type SourcedItems } from "@/api/map-data";
 import type { Api, RequestOptions } from "@/api/request";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/constants/time";
+import { DAY_MS, HOUR_MS } from "@/constants/time";
 import type { CellKey } from "@/db/cell-repository";
 import type { Poi, RestrictionZone } from "@/types/api";
 import type { BoundingBox } from "@/types/geo";
-import type { Freshness } from "@/types/map-data";
-
-const RETRY_INTERVAL_MS = MINUTE_MS;
 
 export interface Dataset<Item> {
   name: CellKey["dataset"];
@@ -29,8 +26,3 @@ export const POIS: Dataset<Poi> = {
   getId: (poi) => poi.osmId,
   fetchItems: fetchPois,
 };
-
-/** Milliseconds until a displayed result is loaded again. `freshness` is undefined if there is no result. */
-export function getRefreshInterval<Item>(dataset: Dataset<Item>, freshness: Freshness | undefined): number {
-  return freshness?.state === "checked" ? dataset.maxAgeMs : RETRY_INTERVAL_MS;
-}

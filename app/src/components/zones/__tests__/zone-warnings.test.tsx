@@ -1,6 +1,9 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
+import { AppState } from "react-native";
 
+import { MINUTE_MS } from "@/constants/time";
 import { useZoneCheck } from "@/hooks/map-data/useZoneCheck";
+import { startQueryFocusTracking } from "@/services/foreground";
 import { createTestContext } from "@/test/context";
 import { createPoint } from "@/test/fixtures/geo";
 import { CHECKED_SOURCES, createZone, UNAVAILABLE_SOURCES } from "@/test/fixtures/map-data";
@@ -58,4 +61,46 @@ it("shows the rule and the period under Details", async () => {
 
   expect(screen.getByText("Stay on the paths")).toBeOnTheScreen();
   expect(screen.getByText("15 December – 15 April")).toBeOnTheScreen();
+});
+
+describe("an incomplete check", () => {
+  let context;
+  let changeAppState;
+
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    startQueryFocusTracking();
+    changeAppState = jest.mocked(AppState.addEventListener).mock.lastCall[1];
+    context = await renderWarnings("2027-01-10", [], UNAVAILABLE_SOURCES);
+    await screen.findByText("Restrictions not checked");
+    context.server.setHandler("/zones", () => ({ zones: [WINTER_ZONE], sourceStatuses: CHECKED_SOURCES }));
+  });
+
+  afterEach(async () => {
+    await screen.unmountAsync();
+    changeAppState("active");
+    jest.useRealTimers();
+  });
+
+  it("is repeated after a minute", async () => {
+    await act(() => jest.advanceTimersByTimeAsync(MINUTE_MS));
+
+    expect(await screen.findByText("Larch Moor")).toBeOnTheScreen();
+  });
+
+  it("is not repeated in the background", async () => {
+    changeAppState("background");
+
+    await act(() => jest.advanceTimersByTimeAsync(5 * MINUTE_MS));
+
+    expect(context.server.listRequestUrls("/zones")).toHaveLength(1);
+  });
+
+  it("is repeated on the return to the foreground", async () => {
+    changeAppState("background");
+
+    await act(async () => changeAppState("active"));
+
+    expect(await screen.findByText("Larch Moor")).toBeOnTheScreen();
+  });
 });
