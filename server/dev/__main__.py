@@ -3,10 +3,8 @@
 import os
 import signal
 import sys
-from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import nullcontext
 from pathlib import Path
-from tempfile import TemporaryDirectory
 from types import FrameType
 from typing import Annotated
 
@@ -19,14 +17,15 @@ from cairnbook.errors import OperatorError
 from cairnbook.main import create_app
 from cairnbook.regions.importer import find_regions_without_dem
 from cairnbook.serving import run_server
-from dev.databases import create_temporary_database, get_database_url, prepare_database
+from dev.databases import get_database_url, prepare_database
+from dev.processes import SERVER_DIRECTORY
 from dev.providers import create_dev_providers
 from dev.sample_region.importer import import_sample_region
 from dev.sample_region.places import SAMPLE_REGION
-from dev.settings import create_dev_settings
-from dev.upstream.weather import weather_scenario_router
+from dev.settings import create_dev_settings, create_temporary_storage
+from dev.upstream.weather import add_weather_scenario_route
 
-DEFAULT_DATA_DIRECTORY = Path(__file__).parents[1] / ".data"
+DEFAULT_DATA_DIRECTORY = SERVER_DIRECTORY / ".data"
 EXIT_SIGNALS = (signal.SIGINT, signal.SIGTERM)
 
 
@@ -41,14 +40,15 @@ def serve_dev_api(
     """Prepare the database and serve the API."""
     for signal_number in EXIT_SIGNALS:
         signal.signal(signal_number, _exit_on_signal)
-    with _prepare_storage(is_temporary=temporary) as settings:
+    storage = create_temporary_storage() if temporary else nullcontext(_prepare_persistent_storage())
+    with storage as settings:
         run_server(create_dev_app(settings), host, port)
 
 
 def create_dev_app(settings: Settings) -> FastAPI:
     """Create the API with stand-ins, and import the sample region unless the database has a region."""
     app = create_app(settings, create_dev_providers(settings))
-    app.include_router(weather_scenario_router)
+    add_weather_scenario_route(app, settings)
     # The browser preview has another origin than the API. The phone app needs no CORS.
     app.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"], expose_headers=["*"]
@@ -61,15 +61,10 @@ def create_dev_app(settings: Settings) -> FastAPI:
     return app
 
 
-@contextmanager
-def _prepare_storage(*, is_temporary: bool) -> Iterator[Settings]:
-    if is_temporary:
-        with create_temporary_database() as url, TemporaryDirectory(prefix="cairnbook-") as directory:
-            yield create_dev_settings(url, Path(directory))
-    else:
-        prepare_database(get_database_url())
-        data_directory = Path(os.environ.get("DATA_DIRECTORY", DEFAULT_DATA_DIRECTORY))
-        yield create_dev_settings(get_database_url(), data_directory)
+def _prepare_persistent_storage() -> Settings:
+    prepare_database(get_database_url())
+    data_directory = Path(os.environ.get("DATA_DIRECTORY", DEFAULT_DATA_DIRECTORY))
+    return create_dev_settings(get_database_url(), data_directory)
 
 
 def _exit_on_signal(_signal_number: int, _frame: FrameType | None) -> None:

@@ -1,13 +1,11 @@
 """Writes openapi.json, from which the app's API types are generated."""
 
 import json
-from pathlib import Path
 
 from cairnbook.config import Settings
 from cairnbook.main import create_app, create_providers
 from dev.databases import DEFAULT_DATABASE_URL
-
-SERVER_DIRECTORY = Path(__file__).parents[1]
+from dev.processes import SERVER_DIRECTORY
 
 if __name__ == "__main__":
     settings = Settings(database_url=DEFAULT_DATABASE_URL, data_directory=SERVER_DIRECTORY / ".data")

@@ -1,10 +1,9 @@
 """A route finder that needs no imported region."""
 
-import numpy as np
 from sqlalchemy import Engine
 
+from cairnbook.geodesy import accumulate_distances_m
 from cairnbook.osm.snapshot import Snapshot
-from cairnbook.routing.geometry import accumulate_distances_m
 from cairnbook.routing.schemas import (
     Grade,
     PathGrade,
@@ -23,7 +22,7 @@ class FakeRouter:
     def find_route(self, request: RouteRequest, engine: Engine, snapshot: Snapshot) -> RouteResponse:
         """Return the straight route, with an assumed grade."""
         stops = request.list_stops()
-        distance_m = accumulate_distances_m(*np.array([(stop.lat, stop.lon) for stop in stops]).T)[-1]
+        distance_m = accumulate_distances_m(*request.get_stop_coordinates())[-1]
         return RouteResponse(
             geometry=[RoutePoint(lat=stop.lat, lon=stop.lon, ele=FIXED_ELEVATION_M) for stop in stops],
             distance_m=distance_m,

@@ -2,7 +2,7 @@
 
 from cairnbook.config import Settings
 from cairnbook.main import Providers
-from cairnbook.routing.service import GraphRouteFinder
+from cairnbook.routing.finder import GraphRouteFinder
 from dev.upstream.map_data import FakeOsmClient, FakeSwissZoneClient
 from dev.upstream.reports import FakeReportClient
 from dev.upstream.weather import FakeWeatherClient

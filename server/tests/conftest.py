@@ -4,13 +4,14 @@ from fastapi.testclient import TestClient
 from pydantic import HttpUrl
 from sqlalchemy import delete
 
-from cairnbook.database import Base, create_database_engine
+from cairnbook.database import Base, open_checked_engine
 from cairnbook.main import create_app, create_providers
 from dev.databases import create_temporary_database
 from dev.providers import create_dev_providers
 from dev.sample_region.importer import import_sample_region
-from dev.settings import create_dev_settings
+from dev.settings import create_dev_settings, create_temporary_storage
 from tests.download_server import run_download_server
+from tests.upstream_responses import MOCK_UPSTREAM_URLS
 
 hypothesis.settings.register_profile("seeded", derandomize=True, max_examples=50, deadline=None)
 hypothesis.settings.load_profile("seeded")
@@ -22,15 +23,19 @@ def database_url():
         yield url
 
 
+@pytest.fixture(scope="session")
+def session_engine(database_url):
+    with open_checked_engine(database_url) as engine:
+        yield engine
+
+
 @pytest.fixture
-def engine(database_url):
+def engine(session_engine):
     """An engine on a database whose tables are emptied after the test."""
-    engine = create_database_engine(database_url)
-    yield engine
-    with engine.begin() as connection:
+    yield session_engine
+    with session_engine.begin() as connection:
         for table in reversed(Base.metadata.sorted_tables):
             connection.execute(delete(table))
-    engine.dispose()
 
 
 @pytest.fixture
@@ -57,9 +62,7 @@ def anyio_backend():
 @pytest.fixture
 def upstream_settings(settings):
     """Settings whose upstream URLs have reserved host names, such as `overpass.test`."""
-    names = ["geoadmin", "overpass", "open_meteo", "camptocamp"]
-    urls = {f"{name}_url": HttpUrl(f"http://{name.replace('_', '-')}.test") for name in names}
-    return settings.model_copy(update=urls)
+    return settings.model_copy(update=MOCK_UPSTREAM_URLS)
 
 
 @pytest.fixture
@@ -86,13 +89,11 @@ def import_steps(monkeypatch):
 
 
 @pytest.fixture(scope="session")
-def sample_settings(tmp_path_factory):
+def sample_settings():
     """Settings of a second database that holds the sample region. Tests must not change its regions."""
-    with create_temporary_database() as url:
-        settings = create_dev_settings(url, tmp_path_factory.mktemp("sample-data"))
-        engine = create_database_engine(url)
-        import_sample_region(engine, settings.data_directory)
-        engine.dispose()
+    with create_temporary_storage() as settings:
+        with open_checked_engine(settings.database_url) as engine:
+            import_sample_region(engine, settings.data_directory)
         yield settings
 
 

@@ -17,7 +17,7 @@ def run_command(monkeypatch, settings, import_steps):
     monkeypatch.setenv("DATA_DIRECTORY", str(settings.data_directory))
     monkeypatch.delenv("REDIS_URL", raising=False)
 
-    def run(*arguments):
+    def run_main(*arguments):
         monkeypatch.setattr("sys.argv", ["cairnbook", *map(str, arguments)])
         with pytest.raises(SystemExit) as exit_info:
             main()
@@ -25,7 +25,7 @@ def run_command(monkeypatch, settings, import_steps):
         return exit_info.value.code
 
     sigterm_handler = signal.getsignal(signal.SIGTERM)
-    yield run
+    yield run_main
     signal.signal(signal.SIGTERM, sigterm_handler)
 
 

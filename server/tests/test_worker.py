@@ -1,9 +1,6 @@
 import os
 import subprocess
-import sys
-import time
 import uuid
-from pathlib import Path
 
 import pytest
 import redis
@@ -11,11 +8,11 @@ from rich.progress import Progress
 
 from cairnbook.regions.remote_import import import_remote_region
 from cairnbook.worker import create_celery_app
+from dev.processes import COMMAND_PATH, create_environment, wait_until
 from tests.download_server import REGION_NAME
 from tests.region_files import backdate_regions
 
 REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost:6379/0")
-JOB_TIMEOUT_S = 60
 
 
 @pytest.fixture
@@ -28,24 +25,14 @@ def celery_app(settings):
 
 @pytest.fixture
 def worker_process(celery_app, settings, download_server):
-    environment = {
-        name.upper(): str(value) for name, value in settings.model_dump(exclude_unset=True).items()
-    }
-    command = [Path(sys.executable).with_name("cairnbook"), "worker", "--concurrency=1"]
+    command = [COMMAND_PATH, "worker", "--concurrency=1"]
     with redis.Redis.from_url(REDIS_URL) as redis_client:
         redis_client.ping()
-        with subprocess.Popen(command, env=os.environ | environment) as process:
+        with subprocess.Popen(command, env=create_environment(settings)) as process:
             yield process
             process.terminate()
         for key in redis_client.scan_iter(f"{settings.redis_key_prefix}*"):
             redis_client.delete(key)
-
-
-def wait_until(condition):
-    deadline = time.monotonic() + JOB_TIMEOUT_S
-    while not condition():
-        assert time.monotonic() < deadline, f"The condition was not met within {JOB_TIMEOUT_S} s."
-        time.sleep(0.1)
 
 
 def request_peak_names(client):

@@ -2,13 +2,25 @@
 
 import httpx
 import shapely
+from pydantic import HttpUrl
 from shapely.geometry import mapping
 
+from dev.settings import UPSTREAM_URL_FIELDS
+
+MOCK_UPSTREAM_URLS = {
+    field: HttpUrl(f"http://{field.removesuffix('_url').replace('_', '-')}.test")
+    for field in UPSTREAM_URL_FIELDS
+}
 SQUARE = shapely.box(9.02, 47.02, 9.03, 47.03)
 
 
 def create_feature(feature_id, geometry, properties):
     return {"type": "Feature", "id": feature_id, "geometry": mapping(geometry), "properties": properties}
+
+
+def remove_geometry(feature):
+    """Convert `feature` to the form that the identify service uses for a result without geometry."""
+    return {"id": feature["id"], "attributes": feature["properties"]}
 
 
 def create_rest_zone_feature(feature_id=1, geometry=SQUARE, **overrides):

@@ -1,5 +1,6 @@
 """Writes the sample region's source files."""
 
+from functools import cache
 from pathlib import Path
 from typing import NamedTuple
 
@@ -9,7 +10,7 @@ from rasterio.transform import from_bounds
 
 from dev.sample_region.grid import CELL_SIZE_M, FloatArray
 from dev.sample_region.landscape import create_land_cover, create_points, create_water, create_zones
-from dev.sample_region.osm_writer import write_osm_file
+from dev.sample_region.osm_writer import Feature, write_osm_file
 from dev.sample_region.places import convert_to_lon_lat
 from dev.sample_region.terrain import create_terrain
 from dev.sample_region.trails import create_trails
@@ -23,14 +24,21 @@ class SampleFiles(NamedTuple):
     dem_path: Path
 
 
+@cache
+def get_terrain_and_trails() -> tuple[FloatArray, list[Feature]]:
+    """Return the two parts that are slow to generate. Callers share them and must not change them."""
+    terrain = create_terrain()
+    return terrain, list(create_trails(terrain))
+
+
 def generate_sample_region(output_directory: Path) -> SampleFiles:
     """Write the OSM extract and the DEM into `output_directory`. Every run writes the same content."""
     files = SampleFiles(output_directory / "sample.osm.pbf", output_directory / "sample.tif")
-    terrain = create_terrain()
+    terrain, trails = get_terrain_and_trails()
     features = [
         *create_points(),
         *create_village(),
-        *create_trails(terrain),
+        *trails,
         *create_water(),
         *create_zones(),
         *create_land_cover(terrain),

@@ -12,10 +12,9 @@ from scipy import ndimage
 from cairnbook.reports.gpx import ReportTrack, TrackPoint
 from cairnbook.reports.schemas import GPX_PATH_TEMPLATE, Report, ReportsResponse
 from cairnbook.schemas import Credit
+from dev.sample_region.generator import get_terrain_and_trails
 from dev.sample_region.grid import CELL_SIZE_M
 from dev.sample_region.places import convert_to_lon_lat
-from dev.sample_region.terrain import create_terrain
-from dev.sample_region.trails import create_trails
 
 CREDIT = Credit(text="Sample reports for development", url="https://example.org/reports")
 AUTHOR = "Cairnbook sample data"
@@ -82,10 +81,10 @@ def _create_report(report_id: int) -> Report:
 
 @cache
 def _create_trail_points() -> dict[str, list[TrackPoint]]:
-    """Run the sample region's trail generator, and join the ways of each name."""
-    terrain = create_terrain()
+    """Join the ways of each trail of the sample region."""
+    terrain, trails = get_terrain_and_trails()
     points_by_trail: dict[str, list[TrackPoint]] = {}
-    for trail in create_trails(terrain):
+    for trail in trails:
         positions = shapely.get_coordinates(trail.geometry)
         elevations = ndimage.map_coordinates(terrain, np.fliplr(positions).T / CELL_SIZE_M, order=1)
         for (x, y), ele_m in zip(positions, elevations, strict=True):

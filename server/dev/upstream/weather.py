@@ -4,9 +4,9 @@ from datetime import UTC, datetime, timedelta
 from enum import StrEnum
 from http import HTTPStatus
 
-from fastapi import APIRouter, Request
+from fastapi import FastAPI
 
-from cairnbook.dependencies import SettingsDependency
+from cairnbook.config import Settings
 from cairnbook.schemas import Credit
 from cairnbook.upstream.http import UpstreamError
 from cairnbook.weather.schemas import WeatherHour, WeatherResponse
@@ -63,12 +63,9 @@ def _create_hour(starts_at: datetime, scenario: WeatherScenario) -> WeatherHour:
     )
 
 
-weather_scenario_router = APIRouter(include_in_schema=False)
+def add_weather_scenario_route(app: FastAPI, settings: Settings) -> None:
+    """Add POST /dev/weather/{scenario}, which replaces the weather service and its cached forecasts."""
 
-
-@weather_scenario_router.post("/dev/weather/{scenario}", status_code=HTTPStatus.NO_CONTENT)
-async def select_weather_scenario(
-    request: Request, settings: SettingsDependency, scenario: WeatherScenario
-) -> None:
-    """Replace the weather service, and with it the cached forecasts."""
-    request.app.state.weather_service = WeatherService(settings, FakeWeatherClient(scenario))
+    @app.post("/dev/weather/{scenario}", status_code=HTTPStatus.NO_CONTENT, include_in_schema=False)
+    async def select_weather_scenario(scenario: WeatherScenario) -> None:
+        app.state.weather_service = WeatherService(settings, FakeWeatherClient(scenario))

@@ -4,13 +4,14 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from enum import Enum
 from pathlib import Path
+from typing import Any
 
 import psycopg
 from alembic import command
 from alembic.config import Config
 from alembic.runtime.migration import MigrationContext
 from alembic.script import ScriptDirectory
-from sqlalchemy import Connection, Engine, create_engine, event, make_url, text
+from sqlalchemy import URL, Connection, Engine, create_engine, event, make_url, text
 from sqlalchemy.exc import ArgumentError, OperationalError, ProgrammingError
 from sqlalchemy.orm import DeclarativeBase
 
@@ -19,9 +20,18 @@ from cairnbook.errors import OperatorError
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 POSTGIS_EXTENSION_NAME = "postgis"
 CONNECT_TIMEOUT_S = 3
-# The pool has no overflow, since each new connection has to load PostGIS.
 POOL_SIZE = 10
+AUTOCOMMIT_POOL_SIZE = 4
 POOL_TIMEOUT_S = 15
+ENGINE_OPTIONS: dict[str, Any] = {
+    # An overflow connection would have to load PostGIS for a single use.
+    "max_overflow": 0,
+    "pool_timeout": POOL_TIMEOUT_S,
+    "pool_use_lifo": True,
+    "connect_args": {"connect_timeout": CONNECT_TIMEOUT_S},
+    # Parameters hold coordinates, which must not reach a log through an exception's message.
+    "hide_parameters": True,
+}
 
 
 class Base(DeclarativeBase):
@@ -46,18 +56,15 @@ def create_database_engine(database_url: str) -> Engine:
             "DATABASE_URL must look like postgresql://user:password@host:5432/name."
         ) from error
     engine = create_engine(
-        url.set(drivername="postgresql+psycopg"),
-        pool_pre_ping=True,
-        pool_size=POOL_SIZE,
-        max_overflow=0,
-        pool_timeout=POOL_TIMEOUT_S,
-        pool_use_lifo=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_S},
-        # Parameters hold coordinates, which must not reach a log through an exception's message.
-        hide_parameters=True,
+        url.set(drivername="postgresql+psycopg"), pool_pre_ping=True, pool_size=POOL_SIZE, **ENGINE_OPTIONS
     )
     event.listen(engine, "connect", _disable_jit)
     return engine
+
+
+def create_autocommit_engine(url: URL) -> Engine:
+    """Create an engine on which a query takes one round trip: it sends no ping, BEGIN or ROLLBACK."""
+    return create_engine(url, isolation_level="AUTOCOMMIT", pool_size=AUTOCOMMIT_POOL_SIZE, **ENGINE_OPTIONS)
 
 
 def open_connection(engine: Engine) -> Connection:

@@ -23,8 +23,9 @@ from cairnbook.regions.router import router as regions_router
 from cairnbook.reports.client import CamptocampClient, ReportClient
 from cairnbook.reports.router import router as reports_router
 from cairnbook.reports.service import ReportService
+from cairnbook.routing.finder import GraphRouteFinder, RouteFinder
 from cairnbook.routing.router import router as routing_router
-from cairnbook.routing.service import GraphRouteFinder, RouteFinder
+from cairnbook.routing.service import RouteService
 from cairnbook.tiles.router import router as tiles_router
 from cairnbook.tiles.service import TileService
 from cairnbook.upstream.overpass import OsmClient, OverpassClient
@@ -72,6 +73,7 @@ def create_providers(settings: Settings) -> Providers:
 def create_app(settings: Settings, providers: Providers) -> FastAPI:
     """Create the API. No connection is opened before the first request."""
     engine = create_database_engine(settings.database_url)
+    snapshot_store = SnapshotStore(engine, settings.data_directory)
     zone_service = ZoneService(settings, engine, providers.swiss_zone_client, providers.osm_client)
     poi_service = PoiService(settings, engine, providers.osm_client)
 
@@ -84,6 +86,7 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
         await providers.osm_client.close()
         await providers.weather_client.close()
         await providers.report_client.close()
+        snapshot_store.close()
         engine.dispose()
 
     app = FastAPI(
@@ -102,10 +105,9 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
             ErrorCode.DATABASE_UNAVAILABLE,
         ),
     )
-    app.state.settings = settings
     app.state.engine = engine
-    app.state.snapshot_store = SnapshotStore(engine, settings.data_directory)
-    app.state.route_finder = providers.route_finder
+    app.state.snapshot_store = snapshot_store
+    app.state.route_service = RouteService(engine, snapshot_store, providers.route_finder)
     app.state.tile_service = TileService(engine, settings)
     app.state.zone_service = zone_service
     app.state.poi_service = poi_service

@@ -1,7 +1,5 @@
 """Schemathesis generates valid and invalid requests, and checks each response against openapi.json."""
 
-from pathlib import Path
-
 import hypothesis
 import pytest
 import schemathesis
@@ -16,10 +14,11 @@ from schemathesis.specs.openapi.checks import (
 
 from cairnbook.main import create_app
 from cairnbook.mercator import find_tile
+from dev.processes import SERVER_DIRECTORY
 from dev.providers import create_dev_providers
 from dev.sample_region.places import BOUNDS, PLACES
 
-OPENAPI_PATH = Path(__file__).parents[2] / "openapi.json"
+OPENAPI_PATH = SERVER_DIRECTORY / "openapi.json"
 CHECKS = [
     not_a_server_error,
     status_code_conformance,

@@ -1,29 +1,20 @@
 """Tests of the API under uvicorn, in a child process."""
 
-import os
 import re
 import subprocess
 import sys
-import time
-from pathlib import Path
 
 import httpx
 import pytest
 
 from cairnbook.mercator import find_tile
+from dev.processes import SERVER_DIRECTORY, create_environment, wait_until
 from dev.sample_region.places import PLACES
-
-SERVER_DIRECTORY = Path(__file__).parents[2]
-UPSTREAM_NAMES = ["geoadmin", "overpass", "open_meteo", "camptocamp"]
-LOG_TIMEOUT_S = 60
+from tests.upstream_responses import MOCK_UPSTREAM_URLS
 
 
 def wait_for_match(log_path, pattern):
-    deadline = time.monotonic() + LOG_TIMEOUT_S
-    while not (match := re.search(pattern, log_path.read_text())):
-        assert time.monotonic() < deadline, log_path.read_text()
-        time.sleep(0.05)
-    return match
+    return wait_until(lambda: re.search(pattern, log_path.read_text()))
 
 
 @pytest.fixture(scope="module")
@@ -33,13 +24,8 @@ def log_path(tmp_path_factory):
 
 @pytest.fixture(scope="module")
 def server_client(sample_settings, log_path):
-    environment = {
-        **os.environ,
-        **{f"{name.upper()}_URL": f"http://{name.replace('_', '-')}.test" for name in UPSTREAM_NAMES},
-        "DATABASE_URL": sample_settings.database_url,
-        "DATA_DIRECTORY": str(sample_settings.data_directory),
-        "TILE_REQUESTS_PER_MINUTE": "2",
-    }
+    settings = sample_settings.model_copy(update={**MOCK_UPSTREAM_URLS, "tile_requests_per_minute": 2})
+    environment = create_environment(settings)
     command = [sys.executable, "-m", "tests.api.failing_server"]
     with (
         log_path.open("w") as log_file,

@@ -1,14 +1,12 @@
 import os
 import subprocess
 import sys
-from pathlib import Path
 
 from fastapi.testclient import TestClient
 from sqlalchemy import text
 
 from dev.__main__ import create_dev_app
-
-SERVER_DIRECTORY = Path(__file__).parents[2]
+from dev.processes import SERVER_DIRECTORY
 
 
 def test_allows_requests_from_the_preview_origin(sample_settings):

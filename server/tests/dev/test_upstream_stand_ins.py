@@ -3,7 +3,7 @@ from xml.etree import ElementTree
 import pytest
 
 from dev.sample_region.places import BOUNDS, PLACES
-from dev.upstream.weather import weather_scenario_router
+from dev.upstream.weather import add_weather_scenario_route
 
 
 def get_states(client, bounds):
@@ -23,8 +23,8 @@ def test_real_land_is_never_reported_as_checked(client):
     assert get_states(client, (9, 47, 9.25, 47.25)) == {"unavailable"}
 
 
-def test_selecting_a_storm_replaces_the_calm_forecast(client):
-    client.app.include_router(weather_scenario_router)
+def test_selecting_a_storm_replaces_the_calm_forecast(client, settings):
+    add_weather_scenario_route(client.app, settings)
     assert not has_thunderstorm(client)
 
     client.post("/dev/weather/storm")

@@ -29,7 +29,7 @@ def test_fills_an_enclosed_void(tmp_path, store_dem, declared_nodata):
 
     model = ElevationModel([store_dem(write_dem(tmp_path / "dem.tif", elevations, nodata=declared_nodata))])
 
-    assert model.sample(9.05, 47.05) == pytest.approx(1000)
+    assert model.sample_points(9.05, 47.05) == pytest.approx(1000)
 
 
 def test_does_not_extrapolate_beyond_the_outline_of_the_data(tmp_path, store_dem):
@@ -38,7 +38,7 @@ def test_does_not_extrapolate_beyond_the_outline_of_the_data(tmp_path, store_dem
 
     model = ElevationModel([store_dem(write_dem(tmp_path / "dem.tif", elevations, nodata=VOID))])
 
-    assert np.isnan(model.sample(9.08, 47.05))
+    assert np.isnan(model.sample_points(9.08, 47.05))
 
 
 def test_reads_a_zipped_hgt_file_with_a_void(tmp_path, store_dem):
@@ -49,7 +49,7 @@ def test_reads_a_zipped_hgt_file_with_a_void(tmp_path, store_dem):
 
     model = ElevationModel([store_dem(tmp_path / "N47E009.hgt.zip")])
 
-    assert model.sample(9.05, 47.05) == pytest.approx(1500)
+    assert model.sample_points(9.05, 47.05) == pytest.approx(1500)
 
 
 def test_reprojects_a_dem_in_a_national_grid(tmp_path, store_dem):
@@ -60,7 +60,7 @@ def test_reprojects_a_dem_in_a_national_grid(tmp_path, store_dem):
         [store_dem(write_dem(tmp_path / "dem.tif", elevations, swiss_bounds, "EPSG:2056"))]
     )
 
-    assert model.sample(9.05, 47.05) == pytest.approx(1500, abs=5)
+    assert model.sample_points(9.05, 47.05) == pytest.approx(1500, abs=5)
 
 
 def test_interpolates_across_the_seam_of_two_source_tiles(tmp_path, store_dem):
@@ -69,7 +69,7 @@ def test_interpolates_across_the_seam_of_two_source_tiles(tmp_path, store_dem):
 
     model = ElevationModel([store_dem(west_path, east_path)])
 
-    assert model.sample([9.01, 9.05, 9.09], [47.05] * 3) == pytest.approx([1000, 1050, 1100])
+    assert model.sample_points([9.01, 9.05, 9.09], [47.05] * 3) == pytest.approx([1000, 1050, 1100])
 
 
 def test_clips_the_dem_to_the_region_plus_a_margin(tmp_path, store_dem):
@@ -77,7 +77,7 @@ def test_clips_the_dem_to_the_region_plus_a_margin(tmp_path, store_dem):
 
     model = ElevationModel([store_dem(source_path)])
 
-    assert model.sample([9.14, 9.2], [47.05, 47.05]) == pytest.approx([1000, np.nan], nan_ok=True)
+    assert model.sample_points([9.14, 9.2], [47.05, 47.05]) == pytest.approx([1000, np.nan], nan_ok=True)
 
 
 def test_rejects_a_dem_of_another_area(tmp_path, store_dem):

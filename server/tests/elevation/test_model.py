@@ -25,24 +25,24 @@ def plane(tmp_path, store_dem):
 def test_sample_interpolates_between_pixel_centres_in_all_windows(plane, monkeypatch):
     monkeypatch.setattr("cairnbook.elevation.raster.SAMPLE_WINDOW_SIZE", 16)
 
-    elevations = plane.sample(RANDOM_LONS, RANDOM_LATS)
+    elevations = plane.sample_points(RANDOM_LONS, RANDOM_LATS)
 
     assert elevations == pytest.approx(calculate_plane_elevation(RANDOM_LONS, RANDOM_LATS))
 
 
 def test_sample_is_nan_outside_the_dem(plane):
-    assert np.isnan(plane.sample([8.9999, 9.05, np.nan], [47.05, 47.1001, 47.05])).all()
+    assert np.isnan(plane.sample_points([8.9999, 9.05, np.nan], [47.05, 47.1001, 47.05])).all()
 
 
 def test_sample_is_nan_without_any_dem():
-    assert np.isnan(ElevationModel([]).sample(9.05, 47.05))
+    assert np.isnan(ElevationModel([]).sample_points(9.05, 47.05))
 
 
 def test_concurrent_samples_equal_sequential_ones(plane):
     with ThreadPoolExecutor(8) as executor:
-        elevations = list(executor.map(plane.sample, RANDOM_LONS, RANDOM_LATS))
+        elevations = list(executor.map(plane.sample_points, RANDOM_LONS, RANDOM_LATS))
 
-    assert np.array_equal(elevations, plane.sample(RANDOM_LONS, RANDOM_LATS))
+    assert np.array_equal(elevations, plane.sample_points(RANDOM_LONS, RANDOM_LATS))
 
 
 def test_mercator_grid_holds_pixel_centres_north_row_first(plane):
@@ -80,4 +80,4 @@ def test_finest_resolution_wins_where_regions_overlap(tmp_path, store_dem):
     coarse_path = store_dem(write_dem(tmp_path / "coarse.tif", np.full((10, 10), 1000)))
     fine_path = store_dem(write_dem(tmp_path / "fine.tif", np.full((20, 20), 2000)))
 
-    assert ElevationModel([coarse_path, fine_path]).sample(9.05, 47.05) == 2000
+    assert ElevationModel([coarse_path, fine_path]).sample_points(9.05, 47.05) == 2000

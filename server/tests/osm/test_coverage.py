@@ -27,8 +27,8 @@ def test_a_bbox_outside_the_boundary_intersects_the_bounds_but_is_not_covered():
     assert (TRIANGLE.intersects(bbox), TRIANGLE.covers(bbox)) == (True, False)
 
 
-def test_contains_only_the_points_within_the_bounds():
-    assert (TRIANGLE.contains_point(0.9, 0.9), TRIANGLE.contains_point(1.1, 0.9)) == (True, False)
+def test_contains_only_the_points_within_the_boundary():
+    assert (TRIANGLE.contains_point(0.1, 0.1), TRIANGLE.contains_point(0.9, 0.9)) == (True, False)
 
 
 def test_import_time_is_that_of_the_oldest_intersecting_region():

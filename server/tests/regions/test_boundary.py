@@ -16,11 +16,11 @@ PATH_AND_LONG_RIVER = """
 
 @pytest.fixture
 def find_opl_boundary(tmp_path):
-    def find(opl, header_bounds):
+    def read_boundary(opl, header_bounds):
         with open_extract(write_osm(tmp_path / "region.osm.pbf", opl, header_bounds), tmp_path) as extract:
             return find_boundary(extract)
 
-    return find
+    return read_boundary
 
 
 def create_administrative_triangle(size_degrees):

@@ -1,4 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import closing
 
 import numpy as np
 import pytest
@@ -15,7 +16,8 @@ HIGHER_ELEVATIONS = np.full((10, 10), 2000.0)
 
 @pytest.fixture
 def store(engine, settings, import_steps):
-    return SnapshotStore(engine, settings.data_directory)
+    with closing(SnapshotStore(engine, settings.data_directory)) as store:
+        yield store
 
 
 def list_data_files(settings):
@@ -33,7 +35,7 @@ def test_repeated_import_replaces_the_region(engine, settings, store):
 
     snapshot = store.get_snapshot()
     assert [region.name for region in snapshot.coverage.regions] == ["test"]
-    assert snapshot.elevation.sample(9.05, 47.05) == 2000
+    assert snapshot.elevation.sample_points(9.05, 47.05) == 2000
     assert len(list_data_files(settings)) == 1
 
 
@@ -56,7 +58,7 @@ def test_old_data_is_served_until_the_import_commits(engine, settings, store, im
     import_opl(engine, settings, PEAK, elevations=HIGHER_ELEVATIONS)
     snapshots.append(store.get_snapshot())
 
-    assert [snapshot.elevation.sample(9.05, 47.05) for snapshot in snapshots] == [1000, 2000]
+    assert [snapshot.elevation.sample_points(9.05, 47.05) for snapshot in snapshots] == [1000, 2000]
 
 
 def test_each_import_and_deletion_changes_the_version(engine, settings, store):
@@ -69,6 +71,16 @@ def test_each_import_and_deletion_changes_the_version(engine, settings, store):
     assert len({first_version, second_version, store.get_snapshot().version}) == 3
 
 
+def test_deleting_the_latest_region_does_not_restore_the_earlier_version(engine, settings, store):
+    import_opl(engine, settings, PEAK, name="first")
+    earlier_version = store.get_snapshot().version
+    import_opl(engine, settings, PEAK, name="second")
+
+    delete_region(engine, settings.data_directory, "second")
+
+    assert store.get_snapshot().version != earlier_version
+
+
 def test_snapshot_is_reused_while_the_version_is_unchanged(engine, settings, store):
     import_opl(engine, settings, PEAK)
 
@@ -79,7 +91,10 @@ def test_steps_receive_the_elevations_of_all_regions(engine, settings, import_st
     import_opl(engine, settings, PEAK, name="west")
     elevations = []
     import_steps.append(
-        ("Sample", lambda context: elevations.extend(context.elevation.sample([9.05, 9.15], [47.05, 47.05])))
+        (
+            "Sample",
+            lambda context: elevations.extend(context.elevation.sample_points([9.05, 9.15], [47.05, 47.05])),
+        )
     )
 
     import_opl(engine, settings, PEAK, "east", BoundingBox(9.1, 47, 9.2, 47.1), HIGHER_ELEVATIONS)

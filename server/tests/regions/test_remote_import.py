@@ -3,7 +3,7 @@ import shapely
 from rich.progress import Progress
 
 from cairnbook.errors import OperatorError
-from cairnbook.osm.snapshot import SnapshotStore
+from cairnbook.osm.snapshot import load_snapshot
 from cairnbook.regions.copernicus import list_dem_tile_names
 from cairnbook.regions.remote_import import import_remote_region, refresh_regions
 from tests.download_server import DATED_EXTRACT_PATH, DEM_TILE_PATH, REGION_BOUNDS, REGION_NAME
@@ -29,10 +29,10 @@ def progress():
 def test_imports_the_downloaded_extract_and_dem(engine, settings, progress, imported_peak_names):
     import_remote_region(engine, settings, REGION_NAME, progress)
 
-    snapshot = SnapshotStore(engine, settings.data_directory).get_snapshot()
+    snapshot = load_snapshot(engine, settings.data_directory)
     assert imported_peak_names == ["Original"]
     assert [region.bounds for region in snapshot.coverage.regions] == [REGION_BOUNDS]
-    assert snapshot.elevation.sample(9.95, 47.45) == 1000
+    assert snapshot.elevation.sample_points(9.95, 47.45) == 1000
 
 
 def test_reports_the_downloaded_bytes(engine, settings, progress, download_server):
@@ -109,10 +109,7 @@ class TestRefreshRegions:
         refresh_regions(engine, settings)
 
         assert DEM_TILE_PATH not in download_server.requested_paths
-        assert (
-            SnapshotStore(engine, settings.data_directory).get_snapshot().elevation.sample(9.95, 47.45)
-            == 1000
-        )
+        assert load_snapshot(engine, settings.data_directory).elevation.sample_points(9.95, 47.45) == 1000
 
     def test_skips_a_recent_region(self, engine, settings, download_server):
         backdate_regions(engine, days=6)

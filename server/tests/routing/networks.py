@@ -7,10 +7,11 @@ import pytest
 import shapely
 
 from cairnbook.bounding_box import BoundingBox
+from cairnbook.geodesy import METRES_PER_DEGREE
 from cairnbook.mercator import find_tile, list_tiles
 from cairnbook.routing.elevation_profile import SpotHeight
 from cairnbook.routing.errors import RouteError
-from cairnbook.routing.geometry import GRAPH_ZOOM, METRES_PER_DEGREE
+from cairnbook.routing.geometry import GRAPH_ZOOM
 from cairnbook.routing.graph import join_graph_tiles
 from cairnbook.routing.graph_tile import decode_graph_tile, encode_graph_tile
 from cairnbook.routing.planner import check_request_limits, plan_route

@@ -4,8 +4,10 @@ import pytest
 from fastapi.testclient import TestClient
 
 from cairnbook.main import create_app
+from cairnbook.routing.importer import import_routing_graph
 from dev.fake_router import FIXED_ELEVATION_M, FakeRouter
 from dev.sample_region.places import PLACES
+from tests.region_files import import_opl
 
 
 def get_place(key):
@@ -46,6 +48,29 @@ def test_a_higher_limit_reaches_the_t4_summit_and_marks_the_alpine_part(sample_c
 )
 def test_names_the_waypoint_that_cannot_be_reached(sample_client, destination, expected_code):
     body = request_route(sample_client, VILLAGE, destination).json()
+
+    assert (body["code"], body["waypointIndex"]) == (expected_code, 1)
+
+
+@pytest.mark.parametrize(
+    ("destination", "expected_code"),
+    [({"lat": 47.04, "lon": 9.04}, "too_far_from_path"), ({"lat": 47.09, "lon": 9.09}, "outside_coverage")],
+)
+def test_the_boundary_decides_why_a_waypoint_has_no_path(
+    client, engine, settings, import_steps, destination, expected_code
+):
+    triangular_region = """
+        n1 x9 y47
+        n2 x9.1 y47
+        n3 x9 y47.1
+        n4 x9.001 y47.001
+        w1 Tboundary=administrative Nn1,n2,n3,n1
+        w2 Thighway=path Nn1,n4
+    """
+    import_steps.append(("Routing graph", import_routing_graph))
+    import_opl(engine, settings, triangular_region)
+
+    body = request_route(client, {"lat": 47.001, "lon": 9.001}, destination).json()
 
     assert (body["code"], body["waypointIndex"]) == (expected_code, 1)
 

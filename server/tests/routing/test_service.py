@@ -1,26 +1,26 @@
+import asyncio
+import threading
+from unittest.mock import Mock
+
 import pytest
+from anyio import wait_all_tasks_blocked
+from anyio.to_thread import current_default_thread_limiter
 
 from cairnbook.routing.schemas import RouteRequest
-from cairnbook.routing.service import GraphRouteFinder
-from dev.sample_region.places import PLACES
+from cairnbook.routing.service import MAX_CONCURRENT_SEARCHES, RouteService
 
-REQUEST = RouteRequest(waypoints=[PLACES["westPeak"], PLACES["village"], PLACES["eastPeak"]])
-
-
-@pytest.fixture
-def get_graph(sample_client):
-    state = sample_client.app.state
-    snapshot = state.snapshot_store.get_snapshot()
-    return lambda finder, is_wide=False: finder.get_graph(REQUEST, state.engine, snapshot, is_wide=is_wide)
+REQUEST = RouteRequest(waypoints=[{"lat": 47, "lon": 9}] * 2)
 
 
-def test_areas_with_the_same_tiles_share_one_cached_graph(get_graph):
-    finder = GraphRouteFinder(cache_size_mb=10)
+@pytest.mark.anyio
+async def test_searches_over_the_limit_wait_without_a_thread():
+    release = threading.Event()
+    service = RouteService(Mock(), Mock(), Mock(find_route=lambda *_arguments: release.wait()))
 
-    assert get_graph(finder) is get_graph(finder, is_wide=True)
+    searches = asyncio.gather(*(service.find_route(REQUEST) for _ in range(3 * MAX_CONCURRENT_SEARCHES)))
+    await wait_all_tasks_blocked()
+    thread_count = current_default_thread_limiter().borrowed_tokens
+    release.set()
+    await searches
 
-
-def test_does_not_keep_a_graph_that_exceeds_the_cache_size(get_graph):
-    finder = GraphRouteFinder(cache_size_mb=0)
-
-    assert get_graph(finder) is not get_graph(finder)
+    assert thread_count == MAX_CONCURRENT_SEARCHES

@@ -39,7 +39,7 @@ def test_lines_follow_every_20_m_of_elevation(tmp_path):
 
     assert set(np.diff(list(contours))) == {20}
     for ele, lines in contours.items():
-        elevations = plane.sample(*unproject_positions(*shapely.get_coordinates(lines).T))
+        elevations = plane.sample_points(*unproject_positions(*shapely.get_coordinates(lines).T))
         np.testing.assert_allclose(elevations, ele, atol=0.1)
 
 

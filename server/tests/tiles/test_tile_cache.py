@@ -4,7 +4,7 @@ import os
 import pytest
 
 from cairnbook.mercator import Tile, find_tile
-from cairnbook.osm.snapshot import SnapshotStore
+from cairnbook.osm.snapshot import load_snapshot
 from cairnbook.tiles.cache import TileCache, TileKey
 from cairnbook.tiles.maintenance import expire_tile_cache, prerender_tiles
 from cairnbook.tiles.schemas import TileLayer
@@ -49,7 +49,7 @@ def test_pruning_is_due_at_the_first_write_and_after_a_tenth_of_the_limit(cache)
 
 
 def test_expiry_keeps_only_the_current_data_version(cache, engine, settings):
-    version = SnapshotStore(engine, settings.data_directory).get_snapshot().version
+    version = load_snapshot(engine, settings.data_directory).version
     keys = [create_key(0, version), create_key(0, "replaced")]
     for key in keys:
         asyncio.run(cache.write_tile(key, b"tile"))
@@ -61,7 +61,7 @@ def test_expiry_keeps_only_the_current_data_version(cache, engine, settings):
 
 def test_prerendering_caches_the_low_zooms_of_a_region(cache, engine, settings, import_map):
     import_map("n1 x9.05 y47.05")
-    version = SnapshotStore(engine, settings.data_directory).get_snapshot().version
+    version = load_snapshot(engine, settings.data_directory).version
 
     prerender_tiles(engine, settings)
 

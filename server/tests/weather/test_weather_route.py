@@ -107,6 +107,16 @@ def test_responds_with_502_instead_of_an_incomplete_forecast(upstream_client, fo
     assert (response.status_code, response.json()["code"]) == (502, "upstream_unavailable")
 
 
+@pytest.mark.parametrize("row_index", [1, 4], ids=["current hour", "later hour"])
+def test_responds_with_502_if_the_forecast_skips_an_hour(upstream_client, forecast_route, row_index):
+    forecast = create_forecast()
+    for column in forecast["hourly"].values():
+        del column[row_index]
+    forecast_route.respond(json=forecast)
+
+    assert get_weather(upstream_client).status_code == 502
+
+
 @pytest.mark.parametrize("lat", ["91", "nan", "north"])
 def test_refuses_an_invalid_position(client, lat):
     assert get_weather(client, lat=lat).json()["code"] == "invalid_request"

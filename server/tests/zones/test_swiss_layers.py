@@ -4,13 +4,13 @@ import pytest
 import shapely
 
 from cairnbook.zones.building import get_zone_geometry, merge_parts
+from cairnbook.zones.swiss.features import Feature
 from cairnbook.zones.swiss.layers import (
     GAME_RESERVES,
     NATIONAL_PARK,
     REST_ZONES,
     SHOOTING_NOTICES,
     TRAIL_CLOSURES,
-    Feature,
 )
 from tests.upstream_responses import SQUARE, create_feature, create_rest_zone_feature
 

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from functools import partial
 
 import httpx
 import pytest
@@ -7,7 +8,7 @@ from sqlalchemy import update
 
 from cairnbook.upstream.models import CachedCell
 from cairnbook.zones.importer import import_official_zones, import_osm_zones
-from cairnbook.zones.swiss.layers import REST_ZONES, SHOOTING_NOTICES, TRAIL_CLOSURES
+from cairnbook.zones.swiss.layers import NATIONAL_PARK, REST_ZONES, SHOOTING_NOTICES, TRAIL_CLOSURES
 from tests.region_files import import_opl
 from tests.upstream_responses import (
     SQUARE,
@@ -18,6 +19,7 @@ from tests.upstream_responses import (
     create_rest_zone_feature,
     mock_overpass,
     mock_swiss_layers,
+    remove_geometry,
 )
 
 SWISS_CELL = "9,47,9.25,47.25"
@@ -29,6 +31,18 @@ RESERVE_OPL = """
     n4 x9.02 y47.03
     w1 Tleisure=nature_reserve,name=Ried Nn1,n2,n3,n4,n1
 """
+# The region ends at longitude 9.1.
+BORDER_NODES_OPL = """
+    n1 x9.11 y47.04
+    n2 x9.07 y47.04
+    n3 x9.07 y47.06
+    n4 x9.11 y47.06
+"""
+RESERVE_RELATION_OPL = "r1 Ttype=boundary,leisure=nature_reserve,name=Ried Mw1@outer,w2@outer"
+CUT_RELATION_OPL = f"{BORDER_NODES_OPL}w1 Nn1,n2,n3,n4\n{RESERVE_RELATION_OPL}"
+WHOLE_RELATION_OPL = f"{BORDER_NODES_OPL}w1 Nn1,n2,n3,n4\nw2 Nn4,n1\n{RESERVE_RELATION_OPL}"
+CUT_WAY_OPL = f"{BORDER_NODES_OPL}w1 Tleisure=nature_reserve Nn1,n2,n3,n4,n99,n1"
+CUT_RESERVE_INTERIOR = "9.08,47.045,9.09,47.055"
 
 
 @pytest.fixture(autouse=True)
@@ -42,10 +56,16 @@ def overpass_route(respx_mock):
 
 
 @pytest.fixture
-def imported_reserve(engine, settings, import_steps):
-    """A region that covers a part of SWISS_CELL."""
+def import_zones(engine, settings, import_steps):
+    """Imports OPL text with only the zone step."""
     import_steps.append(("Zones", import_osm_zones))
-    import_opl(engine, settings, RESERVE_OPL)
+    return partial(import_opl, engine, settings)
+
+
+@pytest.fixture
+def imported_reserve(import_zones):
+    """A region that covers a part of SWISS_CELL."""
+    import_zones(RESERVE_OPL)
 
 
 def list_zones(client, bbox=SWISS_CELL):
@@ -123,6 +143,34 @@ def test_one_unreadable_layer_does_not_hide_the_others(upstream_client, respx_mo
     assert list_names(upstream_client) == ["Gamswald"]
 
 
+def test_a_zone_without_geometry_makes_the_source_unavailable(upstream_client, respx_mock, caplog):
+    mock_swiss_layers(respx_mock, {REST_ZONES: [remove_geometry(create_rest_zone_feature())]})
+
+    assert get_states(upstream_client)["official_ch"] == "unavailable"
+    assert f"a restriction of {REST_ZONES.id} has no geometry" in caplog.text
+
+
+def test_a_feature_that_is_no_restriction_needs_no_geometry(upstream_client, respx_mock):
+    regional_park = create_feature(1, SQUARE, {"name": "Naturpark", "kategorie": "RN"})
+    mock_swiss_layers(respx_mock, {NATIONAL_PARK: [remove_geometry(regional_park)]})
+
+    assert get_states(upstream_client)["official_ch"] == "checked"
+
+
+def test_skips_a_feature_of_another_layer(upstream_client, respx_mock):
+    other_feature = create_feature(2, SQUARE, {}) | {"layerBodId": NATIONAL_PARK.id}
+    mock_swiss_layers(respx_mock, {REST_ZONES: [other_feature, create_rest_zone_feature()]})
+
+    assert list_names(upstream_client) == ["Gamswald"]
+
+
+def test_keeps_two_rest_zones_with_the_same_number(upstream_client, respx_mock):
+    features = [create_rest_zone_feature(), create_rest_zone_feature(2, wrz_name="Rehwald (Nr. 7.1)")]
+    mock_swiss_layers(respx_mock, {REST_ZONES: features})
+
+    assert list_names(upstream_client) == ["Gamswald", "Rehwald"]
+
+
 def test_refetches_only_closures_and_shooting_notices_after_a_day(upstream_client, engine, swiss_route):
     list_zones(upstream_client)
     swiss_route.reset()
@@ -167,14 +215,47 @@ def test_returns_a_zone_of_the_region_and_of_overpass_once(upstream_client, resp
     assert list_names(upstream_client) == ["Ried"]
 
 
-def test_returns_a_closed_trail_of_an_imported_region(client, engine, settings, import_steps):
-    import_steps.append(("Zones", import_osm_zones))
+@pytest.mark.parametrize("opl", [CUT_RELATION_OPL, CUT_WAY_OPL], ids=["relation", "way"])
+def test_the_import_alone_does_not_check_a_zone_that_the_border_cuts(client, import_zones, opl):
+    import_zones(opl)
+
+    assert get_states(client, CUT_RESERVE_INTERIOR)["community"] == "unavailable"
+
+
+def test_a_cut_zone_leaves_the_rest_of_the_region_checked(client, import_zones):
+    import_zones(CUT_RELATION_OPL)
+
+    assert get_states(client, "9.01,47.01,9.06,47.09")["community"] == "checked"
+
+
+def test_overpass_supplies_a_cut_zone(upstream_client, import_zones, respx_mock):
+    import_zones(CUT_WAY_OPL)
+    mock_overpass(respx_mock, [create_overpass_way(1, RESERVE_TAGS, shapely.box(9.07, 47.04, 9.2, 47.06))])
+
+    assert list_names(upstream_client, CUT_RESERVE_INTERIOR) == ["Ried"]
+
+
+def test_a_cut_zone_is_checked_if_another_region_holds_it_in_full(client, import_zones):
+    import_zones(WHOLE_RELATION_OPL, name="other")
+    import_zones(CUT_RELATION_OPL)
+
+    assert get_states(client, CUT_RESERVE_INTERIOR)["community"] == "checked"
+
+
+def test_a_cut_zone_that_left_the_extract_leaves_no_gap(client, import_zones):
+    import_zones(CUT_RELATION_OPL)
+    import_zones(BORDER_NODES_OPL)
+
+    assert get_states(client, CUT_RESERVE_INTERIOR)["community"] == "checked"
+
+
+def test_returns_a_closed_trail_of_an_imported_region(client, import_zones):
     opl = """
         n1 x9.02 y47.02
         n2 x9.03 y47.02
         w1 Thighway=path,name=Riedweg,foot:conditional=no%40%May Nn1,n2
     """
-    import_opl(engine, settings, opl)
+    import_zones(opl)
 
     assert list_names(client) == ["Riedweg"]
 

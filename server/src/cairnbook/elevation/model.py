@@ -7,7 +7,8 @@ import numpy as np
 import rasterio
 from numpy.typing import ArrayLike
 
-from cairnbook.elevation.raster import DemRaster, FloatArray, Samples
+from cairnbook.arrays import FloatArray
+from cairnbook.elevation.raster import DemRaster, Samples
 from cairnbook.mercator import unproject_positions
 
 # Positions with a lower total weight lie outside all rasters.
@@ -26,11 +27,11 @@ class ElevationModel:
         self._pyramids = sorted(pyramids, key=lambda pyramid: round(pyramid[0].pixel_height_degrees, 9))
         self.footprints = [pyramid[0].bounds for pyramid in self._pyramids]
 
-    def sample(self, lons: ArrayLike, lats: ArrayLike) -> FloatArray:
+    def sample_points(self, lons: ArrayLike, lats: ArrayLike) -> FloatArray:
         """Return the elevation at each (lon, lat) pair of two arrays of equal shape."""
         flat_lons = np.asarray(lons, np.float64).ravel()
         flat_lats = np.asarray(lats, np.float64).ravel()
-        layers = (pyramid[0].sample(flat_lons, flat_lats) for pyramid in self._pyramids)
+        layers = (pyramid[0].sample_points(flat_lons, flat_lats) for pyramid in self._pyramids)
         return _merge_layers(layers, flat_lons.shape).reshape(np.shape(lons))
 
     def sample_grid(self, lons: FloatArray, lats: FloatArray) -> FloatArray:

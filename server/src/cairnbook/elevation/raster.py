@@ -7,9 +7,8 @@ import numpy as np
 from numpy.typing import NDArray
 from rasterio.io import DatasetReader
 
+from cairnbook.arrays import FloatArray
 from cairnbook.bounding_box import BoundingBox
-
-FloatArray = NDArray[np.float64]
 
 # Scattered positions are read in windows of at most this many pixels per side.
 SAMPLE_WINDOW_SIZE = 1024
@@ -45,7 +44,7 @@ class DemRaster:
         self.pixel_width_degrees: float = dataset.res[0]
         self.pixel_height_degrees: float = dataset.res[1]
 
-    def sample(self, lons: FloatArray, lats: FloatArray) -> Samples | None:
+    def sample_points(self, lons: FloatArray, lats: FloatArray) -> Samples | None:
         """Interpolate at each (lon, lat) pair of two 1-D arrays. Return None if all lie outside."""
         columns, rows = self._calculate_offsets(lons, lats)
         weights = np.minimum(
@@ -61,9 +60,9 @@ class DemRaster:
             x = _prepare_interpolation(columns[indexes], self._width)
             y = _prepare_interpolation(rows[indexes], self._height)
             pixels = self._read_pixels(x, y)
-            north = _interpolate(pixels[y.lower, x.lower], pixels[y.lower, x.upper], x.upper_weight)
-            south = _interpolate(pixels[y.upper, x.lower], pixels[y.upper, x.upper], x.upper_weight)
-            elevations[indexes] = _interpolate(north, south, y.upper_weight)
+            north = _interpolate_values(pixels[y.lower, x.lower], pixels[y.lower, x.upper], x.upper_weight)
+            south = _interpolate_values(pixels[y.upper, x.lower], pixels[y.upper, x.upper], x.upper_weight)
+            elevations[indexes] = _interpolate_values(north, south, y.upper_weight)
         return Samples(elevations, weights)
 
     def sample_grid(self, lons: FloatArray, lats: FloatArray) -> Samples | None:
@@ -77,9 +76,9 @@ class DemRaster:
         x = _prepare_interpolation(columns[is_column_inside], self._width)
         y = _prepare_interpolation(rows[is_row_inside], self._height)
         pixels = self._read_pixels(x, y)
-        resampled_rows = _interpolate(pixels[:, x.lower], pixels[:, x.upper], x.upper_weight)
+        resampled_rows = _interpolate_values(pixels[:, x.lower], pixels[:, x.upper], x.upper_weight)
         elevations = np.full((len(lats), len(lons)), np.nan)
-        elevations[np.ix_(is_row_inside, is_column_inside)] = _interpolate(
+        elevations[np.ix_(is_row_inside, is_column_inside)] = _interpolate_values(
             resampled_rows[y.lower], resampled_rows[y.upper], y.upper_weight[:, np.newaxis]
         )
         return Samples(elevations, np.minimum.outer(row_weights, column_weights))
@@ -108,5 +107,5 @@ def _prepare_interpolation(offsets: FloatArray, pixel_count: int) -> _AxisInterp
     return _AxisInterpolation((start, int(upper.max()) + 1), lower - start, upper - start, centres - lower)
 
 
-def _interpolate(lower: FloatArray, upper: FloatArray, upper_weight: FloatArray) -> FloatArray:
+def _interpolate_values(lower: FloatArray, upper: FloatArray, upper_weight: FloatArray) -> FloatArray:
     return lower + (upper - lower) * upper_weight

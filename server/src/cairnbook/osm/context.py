@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from typing import TypeVar
 
 from rich.progress import Progress
+from shapely.geometry.base import BaseGeometry
 from sqlalchemy import Connection
 
 from cairnbook.bounding_box import BoundingBox
@@ -20,17 +21,24 @@ class ImportContext:
 
     `connection` is inside the import's only transaction, which a step must not commit. `elevation` is
     the mosaic of all regions as it will be after the commit. Ways and areas that cross the region's
-    border are whole in `extract`, so they may extend beyond `bounds`.
+    border are whole in `extract`, so they may extend beyond `boundary`.
     """
 
     connection: Connection
     region_id: int
-    bounds: BoundingBox
+    boundary: BaseGeometry
     extract: OsmExtract
     elevation: ElevationModel
     progress: Progress
 
-    def track(self, items: Iterable[Item], description: str, total: int | None = None) -> Iterator[Item]:
+    @property
+    def bounds(self) -> BoundingBox:
+        """The envelope of `boundary`."""
+        return BoundingBox(*self.boundary.bounds)
+
+    def track_progress(
+        self, items: Iterable[Item], description: str, total: int | None = None
+    ) -> Iterator[Item]:
         """Yield `items`, and show a progress bar until they are exhausted."""
         task_id = self.progress.add_task(f"  {description}", total=total)
         yield from self.progress.track(items, total=total, task_id=task_id)

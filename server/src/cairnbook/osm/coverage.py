@@ -33,8 +33,8 @@ class Coverage:
         self._boundary = shapely.union_all([region.boundary for region in regions])
 
     def contains_point(self, lon: float, lat: float) -> bool:
-        """Return whether the position lies within the bounds of a region."""
-        return self._envelopes.query(shapely.Point(lon, lat)).size > 0
+        """Return whether the position lies within the boundary of a region."""
+        return self._boundary.covers(shapely.Point(lon, lat))
 
     def intersects(self, bbox: BoundingBox) -> bool:
         """Return whether `bbox` intersects the bounds of a region."""

@@ -1,9 +1,8 @@
-"""Streaming readers of an OSM file. Geometries are Shapely objects in WGS 84."""
+"""Streaming readers of an OSM file."""
 
-from collections.abc import Collection, Iterator, Mapping
+from collections.abc import Collection, Container, Iterator, Mapping
 from contextlib import contextmanager
-from dataclasses import dataclass
-from itertools import islice
+from itertools import groupby, islice
 from pathlib import Path
 from typing import cast
 
@@ -13,58 +12,12 @@ from osmium.osm import Area, Node, Relation, TagList, Way
 
 from cairnbook.bounding_box import BoundingBox
 from cairnbook.errors import OperatorError
+from cairnbook.osm.objects import OsmArea, OsmNode, OsmOutline, OsmRelation, OsmWay
 
 ANY_VALUE = None
+AREA_RELATION_TYPES = {"multipolygon", "boundary"}
 TagSelector = Mapping[str, Collection[str] | None]
 """Selects the objects that have any of the tags, as in `{"natural": {"peak"}, "highway": ANY_VALUE}`."""
-
-
-@dataclass(frozen=True, slots=True)
-class OsmNode:
-    """A tagged node."""
-
-    id: int
-    tags: dict[str, str]
-    lon: float
-    lat: float
-
-    @property
-    def osm_id(self) -> str:
-        """The id that is unique among all OSM object types."""
-        return f"node/{self.id}"
-
-
-@dataclass(frozen=True, slots=True)
-class OsmWay:
-    """A way as a line, even if it is closed. `node_ids` is empty unless it was requested."""
-
-    id: int
-    tags: dict[str, str]
-    geometry: shapely.LineString
-    node_ids: list[int]
-
-    @property
-    def osm_id(self) -> str:
-        """The id that is unique among all OSM object types."""
-        return f"way/{self.id}"
-
-
-@dataclass(frozen=True, slots=True)
-class OsmArea:
-    """A closed way (`way/1`), or a multipolygon or boundary relation (`relation/1`)."""
-
-    osm_id: str
-    tags: dict[str, str]
-    geometry: shapely.MultiPolygon
-
-
-@dataclass(frozen=True, slots=True)
-class OsmRelation:
-    """A relation with the ids of its member ways, some of which may lie outside the extract."""
-
-    id: int
-    tags: dict[str, str]
-    way_ids: list[int]
 
 
 class OsmExtract:
@@ -97,17 +50,15 @@ class OsmExtract:
 
     def read_ways(self, selector: TagSelector, *, with_node_ids: bool = False) -> Iterator[OsmWay]:
         """Yield the ways that match `selector`, except those with a missing node or fewer than two."""
-        with osmium.io.Reader(self._source, osmium.osm.WAY) as reader:
-            ways = osmium.OsmFileIterator(reader, self._create_location_handler(), _create_filter(selector))
-            for way in cast(Iterator[Way], ways):
-                if not (tags := _read_matching_tags(way.tags, selector)):
-                    continue
-                try:
-                    wkb = self._wkb_factory.create_linestring(way, osmium.geom.use_nodes.ALL)
-                except (osmium.InvalidLocationError, RuntimeError):
-                    continue
-                node_ids = [node.ref for node in way.nodes] if with_node_ids else []
-                yield OsmWay(way.id, tags, cast(shapely.LineString, _parse_wkb(wkb)), node_ids)
+        for way in self._iterate_ways(_create_filter(selector)):
+            if not (tags := _read_matching_tags(way.tags, selector)):
+                continue
+            try:
+                wkb = self._wkb_factory.create_linestring(way, osmium.geom.use_nodes.ALL)
+            except (osmium.InvalidLocationError, RuntimeError):
+                continue
+            node_ids = [node.ref for node in way.nodes] if with_node_ids else []
+            yield OsmWay(way.id, tags, cast(shapely.LineString, _parse_wkb(wkb)), node_ids)
 
     def read_areas(self, selector: TagSelector) -> Iterator[OsmArea]:
         """Yield the areas that match `selector`, except invalid ones and those with a missing member."""
@@ -128,6 +79,33 @@ class OsmExtract:
             if tags := _read_matching_tags(relation.tags, selector):
                 way_ids = [member.ref for member in relation.members if member.type == "w"]
                 yield OsmRelation(relation.id, tags, way_ids)
+
+    def read_outlines(self, selector: TagSelector, excluded_osm_ids: Container[str]) -> Iterator[OsmOutline]:
+        """Yield the outlines of the areas that match `selector`, including those that `read_areas` skips."""
+        for way in self._iterate_ways(_create_filter(selector)):
+            osm_id = f"way/{way.id}"
+            is_ring = len(way.nodes) > 3 and way.is_closed()
+            if (
+                is_ring
+                and osm_id not in excluded_osm_ids
+                and (tags := _read_matching_tags(way.tags, selector))
+            ):
+                yield OsmOutline(osm_id, tags, _split_at_missing_nodes(way))
+        relations = [
+            relation
+            for relation in self.read_relations(selector)
+            if relation.tags.get("type") in AREA_RELATION_TYPES and relation.osm_id not in excluded_osm_ids
+        ]
+        member_filter = osmium.filter.IdFilter([way_id for item in relations for way_id in item.way_ids])
+        lines_by_way_id = {way.id: _split_at_missing_nodes(way) for way in self._iterate_ways(member_filter)}
+        for relation in relations:
+            lines = [line for way_id in relation.way_ids for line in lines_by_way_id.get(way_id, [])]
+            yield OsmOutline(relation.osm_id, relation.tags, lines)
+
+    def _iterate_ways(self, way_filter: osmium.BaseFilter) -> Iterator[Way]:
+        with osmium.io.Reader(self._source, osmium.osm.WAY) as reader:
+            ways = osmium.OsmFileIterator(reader, way_filter, self._create_location_handler())
+            yield from cast(Iterator[Way], ways)
 
     def _assemble_areas(self, selector: TagSelector) -> Iterator[Area]:
         # FileProcessor.with_areas would decode and index all nodes again on each call.
@@ -202,6 +180,12 @@ def _read_matching_tags(tags: TagList, selector: TagSelector) -> dict[str, str] 
             # Exhausting the iterator throws a C++ exception, which costs more than reading the tags.
             return dict(islice(tags, len(tags)))
     return None
+
+
+def _split_at_missing_nodes(way: Way) -> list[shapely.LineString]:
+    runs = groupby(way.nodes, key=lambda node: node.location.valid())
+    position_lists = [[(node.lon, node.lat) for node in nodes] for is_present, nodes in runs if is_present]
+    return [shapely.LineString(positions) for positions in position_lists if len(positions) > 1]
 
 
 def _parse_wkb(hex_wkb: str) -> shapely.Geometry:

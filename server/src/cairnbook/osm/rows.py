@@ -55,7 +55,7 @@ def replace_region_rows(context: ImportContext, model: type[Base], rows: Iterabl
     connection = context.connection
     target = cast(Table, model.__table__)
     columns = [item for item in target.columns if item.name != "region_ids" and item.computed is None]
-    staging = _stage_rows(connection, target, columns, context.track(rows, f"{target.name} rows"))
+    staging = _stage_rows(connection, target, columns, context.track_progress(rows, f"{target.name} rows"))
     is_staged = exists().where(*(staging.c[key.name] == key for key in target.primary_key))
     _release_rows(connection, target, context.region_id, ~is_staged)
     _upsert_rows(connection, target, context.region_id, staging)

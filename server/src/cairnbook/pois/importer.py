@@ -27,7 +27,7 @@ def _create_rows(context: ImportContext) -> Iterator[dict[str, Any]]:
     features = _read_features(context.extract)
     while batch := list(islice(features, SAMPLE_BATCH_SIZE)):
         lons, lats = np.array([get_center(feature) for feature in batch]).T
-        for feature, dem_elevation_m in zip(batch, context.elevation.sample(lons, lats), strict=True):
+        for feature, dem_elevation_m in zip(batch, context.elevation.sample_points(lons, lats), strict=True):
             if poi := convert_osm_feature(feature, dem_elevation_m):
                 yield poi.model_dump(mode="json") | {"geometry": shapely.Point(poi.lon, poi.lat)}
 

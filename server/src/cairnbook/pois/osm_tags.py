@@ -43,9 +43,8 @@ EXCLUSIONS_BY_KIND: dict[PoiKind, list[TagFilter]] = {
 def classify_poi(tags: Mapping[str, str]) -> PoiKind | None:
     """Return the kind of POI that `tags` describe, or None if it is of no use to a hiker."""
     for kind, filters in FILTERS_BY_KIND.items():
-        if matches_any_filter(tags, filters) and not matches_any_filter(
-            tags, EXCLUSIONS_BY_KIND.get(kind, [])
-        ):
+        exclusions = EXCLUSIONS_BY_KIND.get(kind, [])
+        if matches_any_filter(tags, filters) and not matches_any_filter(tags, exclusions):
             return kind
     return None
 
@@ -53,9 +52,8 @@ def classify_poi(tags: Mapping[str, str]) -> PoiKind | None:
 def get_center(feature: OsmFeature) -> tuple[float, float]:
     """Return (lon, lat) of the centre of the feature's envelope, as Overpass defines it."""
     west, south, east, north = feature.geometry.bounds
-    return round((west + east) / 2, OSM_COORDINATE_DECIMALS), round(
-        (south + north) / 2, OSM_COORDINATE_DECIMALS
-    )
+    lon, lat = (west + east) / 2, (south + north) / 2
+    return round(lon, OSM_COORDINATE_DECIMALS), round(lat, OSM_COORDINATE_DECIMALS)
 
 
 def convert_osm_feature(feature: OsmFeature, dem_elevation_m: float | None = None) -> Poi | None:

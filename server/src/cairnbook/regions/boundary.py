@@ -63,8 +63,7 @@ def _calculate_extent(boxes: Iterable[tuple[float, float, float, float]]) -> Bou
         )
     if west > east:
         return None
-    padding = EXTENT_PADDING_DEGREES
-    return BoundingBox(west - padding, south - padding, east + padding, north + padding)
+    return BoundingBox(west, south, east, north).expand(EXTENT_PADDING_DEGREES)
 
 
 def _calculate_overlap_ratio(first: BaseGeometry, second: BaseGeometry) -> float:

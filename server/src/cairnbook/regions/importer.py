@@ -11,7 +11,7 @@ from tempfile import TemporaryDirectory
 from geoalchemy2.shape import from_shape, to_shape
 from rich.progress import Progress
 from shapely.geometry.base import BaseGeometry
-from sqlalchemy import Connection, Engine, delete, func, select
+from sqlalchemy import Connection, Engine, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from cairnbook.bounding_box import BoundingBox
@@ -60,7 +60,7 @@ def import_region(
             convert_dem(sources.dem_paths, bounds, get_dem_path(data_directory, import_id), progress)
             region_id = _save_region(connection, name, boundary, import_id, sources.is_downloaded)
             elevation = _open_elevation_model(connection, data_directory)
-            _run_steps(ImportContext(connection, region_id, bounds, extract, elevation, progress))
+            _run_steps(ImportContext(connection, region_id, boundary, extract, elevation, progress))
         except BaseException:
             delete_dem_files(data_directory, [import_id])
             raise
@@ -76,9 +76,9 @@ def delete_region(engine: Engine, data_directory: Path, name: str, progress: Pro
         region = connection.execute(delete(Region).where(Region.name == name).returning(Region)).first()
         if region is None:
             raise OperatorError(f"No region is named {name!r}: see `cairnbook list-regions`.")
-        bounds = BoundingBox(*to_shape(region.boundary).bounds)
+        boundary, extract = to_shape(region.boundary), create_empty_extract()
         elevation = _open_elevation_model(connection, data_directory)
-        _run_steps(ImportContext(connection, region.id, bounds, create_empty_extract(), elevation, progress))
+        _run_steps(ImportContext(connection, region.id, boundary, extract, elevation, progress))
         # Steps that derive rows from the elevation model have created some where another region overlaps.
         release_region_rows(connection, region.id)
         _commit_regions(connection)
@@ -123,7 +123,10 @@ def _connect_exclusively(engine: Engine, progress: Progress) -> Iterator[Connect
 
 
 def _commit_regions(connection: Connection) -> None:
-    """Commit once no process is between reading the old regions and opening their DEM files."""
+    """Commit with a new data version."""
+    # Unlike a counter, a random version cannot repeat for other data after a database is restored.
+    connection.execute(update(Region).values(data_version=uuid.uuid4().hex))
+    # Waits until no process is between reading the old regions and opening their DEM files.
     connection.execute(select(func.pg_advisory_xact_lock(AdvisoryLock.DEM_FILES.value)))
     connection.commit()
 

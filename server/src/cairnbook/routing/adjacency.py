@@ -2,6 +2,9 @@
 
 An edge has two arcs: arc `edge` runs forward, and arc `edge_count + edge` backward. The matrix has one entry
 per ordered pair of nodes, so parallel arcs share an entry that holds their lowest cost.
+
+The matrix omits the arcs into dead ends, since no path leads through one. A search reaches a point on a
+dead-end edge through the edge's other node.
 """
 
 from collections.abc import Mapping, Sequence
@@ -10,7 +13,7 @@ from dataclasses import dataclass
 import numpy as np
 from scipy.sparse import csr_array
 
-from cairnbook.routing.arrays import FloatArray, IntArray
+from cairnbook.arrays import FloatArray, IntArray
 from cairnbook.routing.graph_tile import EdgeList
 
 
@@ -60,7 +63,8 @@ def create_adjacency(edges: EdgeList) -> Adjacency:
     rows = np.concatenate([edges.edge_start_nodes, edges.edge_end_nodes], dtype=np.int64)
     columns = np.concatenate([edges.edge_end_nodes, edges.edge_start_nodes])
     keys = rows * edges.node_count + columns
-    sorted_arcs = np.argsort(keys, kind="stable")
+    arcs = np.flatnonzero(np.bincount(rows)[columns] > 1)
+    sorted_arcs = arcs[np.argsort(keys[arcs], kind="stable")]
     entry_offsets = np.flatnonzero(np.diff(keys[sorted_arcs], prepend=-1, append=-1))
     entry_arcs = sorted_arcs[entry_offsets[:-1]]
     return Adjacency(

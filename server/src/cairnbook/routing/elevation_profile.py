@@ -7,8 +7,9 @@ import numpy as np
 from scipy.sparse import coo_array, diags_array
 from scipy.sparse.linalg import spsolve
 
-from cairnbook.routing.arrays import BoolArray, FloatArray
-from cairnbook.routing.geometry import UNITS_PER_DEGREE, calculate_distances_m
+from cairnbook.arrays import BoolArray, FloatArray
+from cairnbook.geodesy import calculate_distances_m
+from cairnbook.routing.geometry import UNITS_PER_DEGREE
 from cairnbook.routing.way_network import WayNetwork
 
 SMOOTHING_DISTANCE_M = 40

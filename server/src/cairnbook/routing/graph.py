@@ -8,10 +8,11 @@ import numpy as np
 from scipy.sparse import coo_array
 from scipy.sparse.csgraph import connected_components
 
+from cairnbook.arrays import BoolArray, FloatArray, IntArray
 from cairnbook.bounding_box import BoundingBox
+from cairnbook.geodesy import accumulate_distances_m
 from cairnbook.routing.adjacency import Adjacency, ArcCosts, create_adjacency
-from cairnbook.routing.arrays import BoolArray, FloatArray, IntArray
-from cairnbook.routing.geometry import UNITS_PER_DEGREE, accumulate_distances_m, pack_coordinates
+from cairnbook.routing.geometry import UNITS_PER_DEGREE, pack_coordinates
 from cairnbook.routing.grades import CLOSED_GRADE
 from cairnbook.routing.graph_tile import ARRAY_TYPES, EMPTY_TILE_DATA, EdgeList, GraphTile, decode_graph_tile
 

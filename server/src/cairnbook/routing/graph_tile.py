@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from cairnbook.routing.arrays import BoolArray, FloatArray, IntArray
+from cairnbook.arrays import BoolArray, FloatArray, IntArray
 
 FORMAT_VERSION = 1
 MAGIC = b"CBGT"

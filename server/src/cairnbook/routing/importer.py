@@ -8,7 +8,8 @@ import shapely
 
 from cairnbook.osm.context import ImportContext
 from cairnbook.osm.elevation_tag import parse_elevation_tag
-from cairnbook.osm.extract import OsmExtract, OsmWay
+from cairnbook.osm.extract import OsmExtract
+from cairnbook.osm.objects import OsmWay
 from cairnbook.osm.rows import replace_region_rows
 from cairnbook.routing import way_rules
 from cairnbook.routing.models import SpotHeightRow, WalkableWayRow
@@ -24,7 +25,7 @@ def import_routing_graph(context: ImportContext) -> None:
     replace_region_rows(context, WalkableWayRow, _read_way_rows(context.extract))
     replace_region_rows(context, SpotHeightRow, _read_spot_height_rows(context))
     tile_ids |= list_region_tiles(context)
-    for tile_id in context.track(sorted(tile_ids), "graph tiles", total=len(tile_ids)):
+    for tile_id in context.track_progress(sorted(tile_ids), "graph tiles", total=len(tile_ids)):
         rebuild_graph_tile(context, tile_id)
 
 
@@ -67,7 +68,7 @@ def _split_at_gates(way: OsmWay, gate_ids: set[int]) -> Iterator[dict[str, Any]]
 
 def _read_spot_height_rows(context: ImportContext) -> Iterator[dict[str, Any]]:
     for node in context.extract.read_nodes(SPOT_HEIGHT_SELECTOR):
-        dem_elevation_m = float(context.elevation.sample(node.lon, node.lat))
+        dem_elevation_m = float(context.elevation.sample_points(node.lon, node.lat))
         elevation_m = parse_elevation_tag(node.tags.get("ele"), dem_elevation_m)
         if elevation_m is not None:
             yield {

@@ -3,12 +3,10 @@
 from collections.abc import Sequence
 from typing import NamedTuple
 
-import numpy as np
-
 from cairnbook.bounding_box import BoundingBox
 from cairnbook.errors import ErrorCode
+from cairnbook.geodesy import accumulate_distances_m
 from cairnbook.routing.errors import RouteError
-from cairnbook.routing.geometry import accumulate_distances_m
 from cairnbook.routing.grades import GRADE_BY_NUMBER, HARDEST_GRADE, NUMBER_BY_GRADE
 from cairnbook.routing.graph import Graph, restrict_graph
 from cairnbook.routing.response import create_route_response
@@ -36,7 +34,7 @@ def check_request_limits(request: RouteRequest) -> None:
     if len(request.waypoints) > MAX_WAYPOINT_COUNT:
         message = f"waypoints has {len(request.waypoints)} items; the limit is {MAX_WAYPOINT_COUNT}."
         raise RouteError(ErrorCode.TOO_MANY_WAYPOINTS, message)
-    lats, lons = np.array([(stop.lat, stop.lon) for stop in request.list_stops()]).T
+    lats, lons = request.get_stop_coordinates()
     _check_distance(accumulate_distances_m(lats, lons)[-1])
 
 

@@ -4,8 +4,9 @@ from collections.abc import Sequence
 
 import numpy as np
 
-from cairnbook.routing.arrays import FloatArray, IntArray, concatenate_ranges, find_runs
-from cairnbook.routing.geometry import UNITS_PER_DEGREE, accumulate_distances_m
+from cairnbook.arrays import FloatArray, IntArray, concatenate_ranges, find_runs
+from cairnbook.geodesy import accumulate_distances_m
+from cairnbook.routing.geometry import UNITS_PER_DEGREE
 from cairnbook.routing.grades import GRADE_BY_NUMBER
 from cairnbook.routing.graph import Graph
 from cairnbook.routing.schemas import HarderAlternative, PathGrade, RoutePoint, RouteResponse, SnappedWaypoint
@@ -34,9 +35,10 @@ def create_route_response(
     elevations_m = _round_half_up(elevations_m * ELEVATION_STEPS_PER_METRE) / ELEVATION_STEPS_PER_METRE
     distances_m = accumulate_distances_m(lats, lons)
     ascent_m, descent_m = calculate_ascent_and_descent(elevations_m)
-    return RouteResponse(
+    # Validation would copy every point of the geometry.
+    return RouteResponse.model_construct(
         geometry=_create_geometry(lats, lons, elevations_m),
-        distance_m=distances_m[-1],
+        distance_m=distances_m.item(-1),
         ascent_m=ascent_m,
         descent_m=descent_m,
         path_grades=_list_path_grades(graph, edges, distances_m),
@@ -87,7 +89,9 @@ def _round_half_up(values: FloatArray) -> FloatArray:
 
 
 def _create_geometry(lats: FloatArray, lons: FloatArray, elevations_m: FloatArray) -> list[RoutePoint]:
-    nullable_elevations_m = np.ma.masked_invalid(elevations_m).tolist()
+    nullable_elevations_m = elevations_m.tolist()
+    for index in np.flatnonzero(np.isnan(elevations_m)):
+        nullable_elevations_m[index] = None
     return [
         {"lat": lat, "lon": lon, "ele": elevation_m}
         for lat, lon, elevation_m in zip(lats.tolist(), lons.tolist(), nullable_elevations_m, strict=True)

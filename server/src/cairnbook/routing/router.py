@@ -3,17 +3,14 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Path, Request, Response
-from fastapi.concurrency import run_in_threadpool
 
 from cairnbook.dependencies import EngineDependency
 from cairnbook.errors import ErrorCode, describe_errors
 from cairnbook.http_caching import create_cacheable_response
 from cairnbook.mercator import Tile
-from cairnbook.osm.snapshot import get_snapshot
 from cairnbook.routing.geometry import GRAPH_ZOOM, TILES_PER_AXIS
-from cairnbook.routing.planner import check_request_limits
 from cairnbook.routing.schemas import RouteErrorBody, RouteRequest, RouteResponse
-from cairnbook.routing.service import RouteFinder
+from cairnbook.routing.service import RouteService
 from cairnbook.routing.tile_store import load_tile_data
 
 GRAPH_TILE_MEDIA_TYPE = "application/octet-stream"
@@ -30,16 +27,10 @@ TileCoordinate = Annotated[int, Path(ge=0, lt=TILES_PER_AXIS)]
         **describe_errors(ErrorCode.BODY_TOO_LARGE),
     },
 )
-async def find_route(
-    route_request: RouteRequest, request: Request, engine: EngineDependency
-) -> RouteResponse:
+async def find_route(route_request: RouteRequest, request: Request) -> RouteResponse:
     """Find a hiking route through at most 50 waypoints and of at most 300 km."""
-    check_request_limits(route_request)
-    route_finder: RouteFinder = request.app.state.route_finder
-    # One switch to the thread pool. A synchronous endpoint with SnapshotDependency would make three.
-    return await run_in_threadpool(
-        lambda: route_finder.find_route(route_request, engine, get_snapshot(request))
-    )
+    service: RouteService = request.app.state.route_service
+    return await service.find_route(route_request)
 
 
 @router.get(

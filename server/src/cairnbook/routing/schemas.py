@@ -3,9 +3,11 @@
 from enum import StrEnum
 from typing import Self
 
-from pydantic import Field, SkipValidation, model_validator
+import numpy as np
+from pydantic import Field, model_validator
 from typing_extensions import TypedDict
 
+from cairnbook.arrays import FloatArray
 from cairnbook.bounding_box import BoundingBox
 from cairnbook.errors import ErrorBody
 from cairnbook.schemas import ApiModel, LatLon
@@ -42,16 +44,21 @@ class RouteRequest(ApiModel):
         """Require `bbox` to be valid and to contain every waypoint."""
         if self.bbox is None:
             return self
-        west, south, east, north = self.bbox
-        if not BoundingBox(west, south, east, north).is_valid():
+        bounds = BoundingBox(*self.bbox)
+        if not bounds.is_valid():
             raise ValueError("bbox needs -180 <= w < e <= 180 and -90 <= s < n <= 90")
-        if not all(west <= item.lon <= east and south <= item.lat <= north for item in self.waypoints):
+        if not all(bounds.contains_point(item.lon, item.lat) for item in self.waypoints):
             raise ValueError("bbox must contain every waypoint")
         return self
 
     def list_stops(self) -> list[LatLon]:
         """Return the waypoints, followed by the first one again on a round trip."""
         return [*self.waypoints, self.waypoints[0]] if self.round_trip else self.waypoints
+
+    def get_stop_coordinates(self) -> tuple[FloatArray, FloatArray]:
+        """Return the latitudes and the longitudes of `list_stops`."""
+        stops = self.list_stops()
+        return np.array([stop.lat for stop in stops]), np.array([stop.lon for stop in stops])
 
 
 # A route has hundreds of points, and a validated model for each would cost more than the search.
@@ -100,7 +107,7 @@ class HarderAlternative(ApiModel):
 class RouteResponse(ApiModel):
     """A route through all waypoints."""
 
-    geometry: SkipValidation[list[RoutePoint]]
+    geometry: list[RoutePoint]
     distance_m: float
     ascent_m: float | None
     descent_m: float | None

@@ -7,8 +7,8 @@ from typing import NamedTuple
 import numpy as np
 from scipy.sparse.csgraph import dijkstra
 
+from cairnbook.arrays import IntArray
 from cairnbook.routing.adjacency import ArcCosts
-from cairnbook.routing.arrays import IntArray
 from cairnbook.routing.graph import Graph
 from cairnbook.routing.snapping import Snap
 

@@ -22,7 +22,7 @@ SearchArea = frozenset[tuple[int, int]]
 
 def select_search_area(request: RouteRequest, *, is_wide: bool) -> SearchArea:
     """Return the blocks within a margin of the straight legs. The margin grows with the longest leg."""
-    lats, lons = np.array([(stop.lat, stop.lon) for stop in request.list_stops()]).T
+    lats, lons = request.get_stop_coordinates()
     stops = np.column_stack(project_to_grid(lats, lons)) / TILES_PER_BLOCK_SIDE
     block_size_m = calculate_tile_size(GRAPH_ZOOM) * np.cos(np.radians(lats[0])) * TILES_PER_BLOCK_SIDE
     longest_leg_m = np.linalg.norm(np.diff(stops, axis=0), axis=1).max() * block_size_m

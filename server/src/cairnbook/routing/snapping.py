@@ -8,11 +8,12 @@ from typing import NamedTuple
 
 import numpy as np
 
+from cairnbook.arrays import BoolArray, FloatArray, IntArray, concatenate_ranges
 from cairnbook.bounding_box import BoundingBox
 from cairnbook.errors import ErrorCode
-from cairnbook.routing.arrays import BoolArray, FloatArray, IntArray, concatenate_ranges
+from cairnbook.geodesy import METRES_PER_DEGREE
 from cairnbook.routing.errors import RouteError
-from cairnbook.routing.geometry import METRES_PER_DEGREE, UNITS_PER_DEGREE
+from cairnbook.routing.geometry import UNITS_PER_DEGREE
 from cairnbook.routing.grades import GRADE_BY_NUMBER, HARDEST_GRADE
 from cairnbook.routing.graph import Graph
 from cairnbook.schemas import LatLon
@@ -39,7 +40,7 @@ class _Candidates:
     point_positions: FloatArray  # index of the segment's first point, plus the fraction of the segment
     distances_m: FloatArray
 
-    def select(self, mask: BoolArray) -> "_Candidates":
+    def apply_mask(self, mask: BoolArray) -> "_Candidates":
         return _Candidates(self.edges[mask], self.point_positions[mask], self.distances_m[mask])
 
 
@@ -51,19 +52,24 @@ def snap_waypoints(graph: Graph, waypoints: Sequence[LatLon], max_grade: int) ->
             message = f"waypoints[{index}] is more than {MAX_SNAP_DISTANCE_M} m from a path."
             raise RouteError(ErrorCode.TOO_FAR_FROM_PATH, message, index)
 
-    unlimited_snaps = _find_connected_snaps(graph, all_candidates, HARDEST_GRADE)
-    if unlimited_snaps is None:
+    unlimited_indexes = _select_connected_candidates(graph, all_candidates, HARDEST_GRADE)
+    if unlimited_indexes is None:
         index = _find_disconnected_waypoint(graph, all_candidates, HARDEST_GRADE)
         raise RouteError(ErrorCode.NO_PATH, f"No path connects waypoints[{index}] to the others.", index)
 
     near_candidates = [
-        candidates.select(candidates.distances_m <= snap.distance_m + GRADE_SNAP_TOLERANCE_M)
-        for candidates, snap in zip(all_candidates, unlimited_snaps, strict=True)
+        candidates.apply_mask(
+            candidates.distances_m <= candidates.distances_m[index] + GRADE_SNAP_TOLERANCE_M
+        )
+        for candidates, index in zip(all_candidates, unlimited_indexes, strict=True)
     ]
-    snaps = _find_connected_snaps(graph, near_candidates, max_grade)
-    if snaps is None:
+    indexes = _select_connected_candidates(graph, near_candidates, max_grade)
+    if indexes is None:
         raise _create_grade_error(graph, near_candidates, max_grade)
-    return snaps
+    return [
+        _create_snap(graph, candidates, index)
+        for candidates, index in zip(near_candidates, indexes, strict=True)
+    ]
 
 
 def calculate_snap_bounds(waypoint: LatLon) -> BoundingBox:
@@ -79,7 +85,7 @@ def _create_grade_error(graph: Graph, all_candidates: list[_Candidates], max_gra
     required_grade = next(
         GRADE_BY_NUMBER[grade]
         for grade in range(max_grade + 1, HARDEST_GRADE + 1)
-        if _find_connected_snaps(graph, all_candidates, grade) is not None
+        if _select_connected_candidates(graph, all_candidates, grade) is not None
     )
     message = f"The route to waypoints[{index}] needs maxGrade {required_grade}."
     return RouteError(ErrorCode.GRADE_LIMIT, message, index, required_grade)
@@ -88,9 +94,8 @@ def _create_grade_error(graph: Graph, all_candidates: list[_Candidates], max_gra
 def _find_candidates(graph: Graph, waypoint: LatLon) -> _Candidates:
     lat, lon = waypoint.lat, waypoint.lon
     lon_scale = math.cos(math.radians(lat))
-    edges = np.flatnonzero(
-        graph.match_edges(calculate_snap_bounds(waypoint)) & (graph.edge_grades <= HARDEST_GRADE)
-    )
+    edges = np.flatnonzero(graph.match_edges(calculate_snap_bounds(waypoint)))
+    edges = edges[graph.edge_grades[edges] <= HARDEST_GRADE]
     segment_counts = graph.edge_point_counts[edges] - 1
     points = concatenate_ranges(graph.edge_first_points[edges], segment_counts)
 
@@ -104,13 +109,16 @@ def _find_candidates(graph: Graph, waypoint: LatLon) -> _Candidates:
         np.sqrt((xs + fractions * x_steps) ** 2 + (ys + fractions * y_steps) ** 2) * METRES_PER_DEGREE
     )
     candidates = _Candidates(np.repeat(edges, segment_counts), points + fractions, distances_m)
-    return candidates.select(distances_m <= MAX_SNAP_DISTANCE_M)
+    return candidates.apply_mask(distances_m <= MAX_SNAP_DISTANCE_M)
 
 
-def _find_connected_snaps(
+def _select_connected_candidates(
     graph: Graph, all_candidates: list[_Candidates], max_grade: int
-) -> list[Snap] | None:
-    """Snap to the component with the lowest sum of snap distances among those that reach every waypoint."""
+) -> list[int] | None:
+    """Return one candidate index per waypoint, or None if no component reaches every waypoint.
+
+    Of several such components, the one with the lowest sum of snap distances is chosen.
+    """
     choices = [(item, _find_nearest_by_component(graph, item, max_grade)) for item in all_candidates]
     common_components = set.intersection(*(set(nearest) for _, nearest in choices))
     if not common_components:
@@ -121,7 +129,7 @@ def _find_connected_snaps(
             candidates.distances_m[nearest[component]] for candidates, nearest in choices
         ),
     )
-    return [_create_snap(graph, candidates, nearest[best_component]) for candidates, nearest in choices]
+    return [nearest[best_component] for _, nearest in choices]
 
 
 def _find_disconnected_waypoint(graph: Graph, all_candidates: list[_Candidates], max_grade: int) -> int:

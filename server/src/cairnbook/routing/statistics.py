@@ -4,7 +4,7 @@ import math
 
 import numpy as np
 
-from cairnbook.routing.arrays import BoolArray, FloatArray, IntArray, concatenate_ranges, find_runs
+from cairnbook.arrays import BoolArray, FloatArray, IntArray, concatenate_ranges, find_runs
 from cairnbook.routing.grades import MIN_ALPINE_GRADE
 from cairnbook.routing.schemas import ChallengeReason, ChallengingSegment
 

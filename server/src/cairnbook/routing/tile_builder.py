@@ -4,8 +4,8 @@ from collections.abc import Callable, Sequence
 
 import numpy as np
 
+from cairnbook.arrays import BoolArray, FloatArray
 from cairnbook.mercator import Tile
-from cairnbook.routing.arrays import BoolArray, FloatArray
 from cairnbook.routing.elevation_profile import SpotHeight, calculate_vertex_elevations
 from cairnbook.routing.geometry import UNITS_PER_DEGREE, project_to_grid
 from cairnbook.routing.grades import ASSUMED_GRADE

@@ -45,9 +45,8 @@ def list_region_tiles(context: ImportContext) -> set[Tile]:
 
 def list_tiles_under_dem(context: ImportContext) -> set[Tile]:
     """Return the stored tiles, of any region, whose elevations this region's DEM may change."""
-    west, south, east, north = context.bounds
-    margin = CLIP_MARGIN_DEGREES
-    xs, ys = project_to_grid([north + margin, south - margin], [west - margin, east + margin])
+    west, south, east, north = context.bounds.expand(CLIP_MARGIN_DEGREES)
+    xs, ys = project_to_grid([north, south], [west, east])
     query = select(GraphTileRow.x, GraphTileRow.y).where(
         GraphTileRow.x.between(int(xs[0] - CONTEXT_MARGIN), int(xs[1] + CONTEXT_MARGIN)),
         GraphTileRow.y.between(int(ys[0] - CONTEXT_MARGIN), int(ys[1] + CONTEXT_MARGIN)),
@@ -60,7 +59,7 @@ def rebuild_graph_tile(context: ImportContext, tile_id: Tile) -> None:
     bounds = tile_id.calculate_bounds(CONTEXT_MARGIN)
     ways = _load_ways(context.connection, bounds)
     spot_heights = _load_spot_heights(context.connection, bounds)
-    tile = build_graph_tile(tile_id, ways, spot_heights, context.elevation.sample)
+    tile = build_graph_tile(tile_id, ways, spot_heights, context.elevation.sample_points)
     replace_graph_tile(context.connection, tile_id, tile)
 
 

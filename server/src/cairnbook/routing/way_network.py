@@ -7,8 +7,9 @@ from typing import NamedTuple
 import numpy as np
 import shapely
 
-from cairnbook.routing.arrays import FloatArray, IntArray, concatenate_ranges
-from cairnbook.routing.geometry import UNITS_PER_DEGREE, calculate_distances_m, pack_coordinates
+from cairnbook.arrays import FloatArray, IntArray, concatenate_ranges
+from cairnbook.geodesy import calculate_distances_m
+from cairnbook.routing.geometry import UNITS_PER_DEGREE, pack_coordinates
 
 MAX_SEGMENT_LENGTH_M = 30  # the DEM's resolution
 

@@ -5,7 +5,7 @@ from collections.abc import Mapping
 
 import numpy as np
 
-from cairnbook.routing.arrays import FloatArray
+from cairnbook.arrays import FloatArray
 
 Tags = Mapping[str, str]
 

@@ -12,7 +12,6 @@ import numpy as np
 import shapely
 from sqlalchemy import bindparam, delete, func, insert, select
 
-from cairnbook.bounding_box import BoundingBox
 from cairnbook.elevation.conversion import CLIP_MARGIN_DEGREES
 from cairnbook.elevation.model import ElevationModel
 from cairnbook.mercator import Tile, list_tiles
@@ -33,7 +32,7 @@ INSERT_STATEMENT = insert(Contour).values(geometry=func.ST_GeomFromWKB(bindparam
 
 def import_contours(context: ImportContext) -> None:
     """Trace the cells under the region's DEM, and those that its previous import traced."""
-    for cell in context.track(_list_cells(context), "contour cells"):
+    for cell in context.track_progress(_list_cells(context), "contour cells"):
         context.connection.execute(delete(Contour).where(Contour.cell_x == cell.x, Contour.cell_y == cell.y))
         rows = [
             {"cell_x": cell.x, "cell_y": cell.y, "ele": ele, "region_id": context.region_id, "wkb": lines.wkb}
@@ -66,7 +65,7 @@ def trace_contours(elevation: ElevationModel, cell: Tile) -> Iterator[tuple[int,
 
 
 def _list_cells(context: ImportContext) -> list[Tile]:
-    dem_bounds = BoundingBox(*shapely.box(*context.bounds).buffer(CLIP_MARGIN_DEGREES).bounds)
+    dem_bounds = context.bounds.expand(CLIP_MARGIN_DEGREES)
     query = select(Contour.cell_x, Contour.cell_y).where(Contour.region_id == context.region_id).distinct()
     previous_cells = {Tile(CONTOUR_CELL_ZOOM, x, y) for x, y in context.connection.execute(query)}
     return sorted(previous_cells.union(list_tiles(dem_bounds, CONTOUR_CELL_ZOOM)))

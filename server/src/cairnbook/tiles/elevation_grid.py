@@ -5,8 +5,8 @@ import math
 import numpy as np
 from scipy import ndimage
 
+from cairnbook.arrays import FloatArray
 from cairnbook.elevation.model import ElevationModel
-from cairnbook.elevation.raster import FloatArray
 from cairnbook.mercator import Tile, calculate_tile_size
 
 KERNEL_RADIUS_SIGMAS = 3

@@ -7,14 +7,12 @@ from typing import Any, TypeVar
 
 import numpy as np
 import shapely
-from geoalchemy2.shape import to_shape
-from sqlalchemy import select
 
 from cairnbook.mercator import calculate_tile_size, project_positions
 from cairnbook.osm.context import ImportContext
 from cairnbook.osm.elevation_tag import parse_elevation_tag
-from cairnbook.osm.extract import ANY_VALUE, OsmExtract, OsmWay
-from cairnbook.osm.models import Region
+from cairnbook.osm.extract import ANY_VALUE, OsmExtract
+from cairnbook.osm.objects import OsmWay
 from cairnbook.osm.rows import replace_region_rows
 from cairnbook.routing.importer import read_marked_way_ids
 from cairnbook.routing.way_rules import is_closed_to_pedestrians, is_walkable, parse_grade
@@ -61,7 +59,7 @@ def _read_points(context: ImportContext) -> Iterator[Row]:
         feature_class = find_class(POINT_CLASSES, node.tags)
         elevation_m = None
         if node.tags.get("natural") in POINT_CLASSES["natural"]:
-            dem_elevation_m = float(context.elevation.sample(node.lon, node.lat))
+            dem_elevation_m = float(context.elevation.sample_points(node.lon, node.lat))
             elevation_m = parse_elevation_tag(node.tags.get("ele"), dem_elevation_m)
         name = node.tags.get("name")
         if feature_class is None or (name is None and elevation_m is None):
@@ -145,9 +143,8 @@ def _read_sea(context: ImportContext) -> Iterator[Row]:
     coastlines = [way.geometry for way in context.extract.read_ways({"natural": {"coastline"}})]
     if not coastlines:
         return
-    boundary = context.connection.scalars(select(Region.boundary).where(Region.id == context.region_id)).one()
     feature_class = FeatureClass(SourceLayer.WATER, "sea", 0)
-    for index, polygon in enumerate(build_sea_polygons(coastlines, to_shape(boundary))):
+    for index, polygon in enumerate(build_sea_polygons(coastlines, context.boundary)):
         yield _create_row(f"sea/{context.region_id}/{index}", feature_class, _project_geometry(polygon))
 
 

@@ -2,8 +2,8 @@
 
 import asyncio
 
+from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import Engine
-from starlette.concurrency import run_in_threadpool
 
 from cairnbook.config import Settings
 from cairnbook.mercator import Tile

@@ -5,8 +5,8 @@ import io
 import numpy as np
 from PIL import Image, ImageColor
 
+from cairnbook.arrays import FloatArray
 from cairnbook.elevation.model import ElevationModel
-from cairnbook.elevation.raster import FloatArray
 from cairnbook.mercator import MERCATOR_RADIUS_M, Tile, calculate_tile_size
 from cairnbook.tiles.elevation_grid import read_elevation_grid
 

@@ -98,7 +98,7 @@ class UpstreamHttpClient:
         self._quota_limiter = FixedWindowRateLimiter(MemoryStorage())
         self._backoff = Backoff()
         self._semaphore = asyncio.Semaphore(max_connections)
-        # httpx's timeouts apply per socket operation; `_download` limits the whole request instead.
+        # httpx's timeouts apply per socket operation; `_fetch_content` limits the whole request instead.
         self._client = httpx.AsyncClient(
             headers={"User-Agent": create_user_agent(settings)},
             timeout=None,
@@ -129,15 +129,15 @@ class UpstreamHttpClient:
             if self._backoff.is_active():
                 raise UpstreamError(self._name, "backing off after a failure")
             if self._quota is not None and not self._quota_limiter.hit(self._quota):
-                raise self.report_failure(f"the request quota of {self._quota} is used up")
-            content = await self._download(request)
+                raise self.report_failure(f"the request quota of {self._quota} is exhausted")
+            content = await self._fetch_content(request)
         self._backoff.record_success()
         try:
             return model.model_validate_json(content)
         except ValidationError as error:
             raise self.report_failure(f"the response is not a valid {model.__name__}") from error
 
-    async def _download(self, request: httpx.Request) -> bytearray:
+    async def _fetch_content(self, request: httpx.Request) -> bytearray:
         try:
             async with asyncio.timeout(self._timeout_s):
                 response = await self._client.send(request, stream=True)

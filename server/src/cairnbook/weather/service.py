@@ -1,6 +1,7 @@
 """Selects the next hours from a briefly cached forecast."""
 
 from datetime import UTC, datetime, timedelta
+from itertools import pairwise
 
 from cairnbook.config import Settings
 from cairnbook.upstream.http import UpstreamError
@@ -30,6 +31,7 @@ class WeatherService:
         window_end = now + FORECAST_WINDOW
         hours = [hour for hour in forecast.hours if hour.ends_at > now and hour.starts_at < window_end]
         # A client would read missing hours as calm weather.
-        if not hours or hours[-1].ends_at < window_end:
+        is_contiguous = all(hour.ends_at == next_hour.starts_at for hour, next_hour in pairwise(hours))
+        if not (hours and is_contiguous and hours[0].starts_at <= now and hours[-1].ends_at >= window_end):
             raise UpstreamError(SOURCE_NAME, "the forecast does not cover the next 6 h")
         return forecast.model_copy(update={"hours": hours})

@@ -13,11 +13,11 @@ from shapely.geometry import mapping, shape
 from shapely.geometry.base import BaseGeometry
 
 from cairnbook.bounding_box import BoundingBox
+from cairnbook.geodesy import METRES_PER_DEGREE
 from cairnbook.schemas import DataSource
 from cairnbook.zones.periods import parse_validity_period
 from cairnbook.zones.schemas import RestrictionZone, ZonePolygon, ZoneType
 
-METRES_PER_DEGREE = 111_195
 COORDINATE_GRID_DEGREES = 1e-6
 SIMPLIFY_TOLERANCE_DEGREES = 1 / METRES_PER_DEGREE
 

@@ -25,6 +25,16 @@ class OsmZone(ZoneMixin, RegionRowMixin, Base):
     __tablename__ = "osm_zone"
 
 
+class OsmZoneGap(Base):
+    """The part of a region that may hold the zone `zone_id`, which its import could not assemble."""
+
+    __tablename__ = "osm_zone_gap"
+
+    region_id: Mapped[int] = mapped_column(primary_key=True)
+    zone_id: Mapped[str] = mapped_column(Text, primary_key=True)
+    geometry: Mapped[WKBElement] = mapped_column(Geometry(srid=4326, nullable=False))
+
+
 class OfficialZone(ZoneMixin, Base):
     """A zone that `cairnbook import-zones` loaded from the file `file_name`."""
 

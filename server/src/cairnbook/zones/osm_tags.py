@@ -7,10 +7,11 @@ from shapely import LineString
 from shapely.geometry.base import BaseGeometry
 from shapely.ops import substring
 
+from cairnbook.geodesy import METRES_PER_DEGREE
 from cairnbook.osm.extract import ANY_VALUE
 from cairnbook.schemas import DataSource
 from cairnbook.upstream.tag_filters import TagFilter, matches_any_filter
-from cairnbook.zones.building import METRES_PER_DEGREE, ZoneAttributes, buffer_line, build_zone
+from cairnbook.zones.building import ZoneAttributes, buffer_line, build_zone
 from cairnbook.zones.osm_access import read_access_rules
 from cairnbook.zones.schemas import RestrictionZone, ZoneType
 

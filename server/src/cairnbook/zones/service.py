@@ -6,6 +6,7 @@ from functools import partial
 
 from fastapi.concurrency import run_in_threadpool
 from pydantic import TypeAdapter
+from shapely.geometry.base import BaseGeometry
 from sqlalchemy import Engine
 
 from cairnbook.bounding_box import BoundingBox
@@ -20,7 +21,7 @@ from cairnbook.upstream.uncovered import load_uncovered_cells
 from cairnbook.zones.building import get_zone_key, select_intersecting_zones
 from cairnbook.zones.models import OfficialZone, OsmZone
 from cairnbook.zones.osm_tags import ZONE_FILTERS, convert_osm_object
-from cairnbook.zones.repository import find_zones
+from cairnbook.zones.repository import find_gaps, find_zones
 from cairnbook.zones.schemas import RestrictionZone, ZonesResponse
 from cairnbook.zones.swiss.client import SWISS_BOUNDS, SwissZoneClient
 from cairnbook.zones.swiss.layers import SWISS_LAYERS
@@ -49,7 +50,7 @@ class ZoneService:
     async def list_zones(self, bounds: BoundingBox, coverage: Coverage) -> ZonesResponse:
         """Return the known zones in `bounds`, and the status of each source that applies there."""
         osm_result, swiss_result = await asyncio.gather(
-            load_uncovered_cells(self._osm_cache, coverage, bounds, self._timeout_s),
+            self._load_overpass_zones(bounds, coverage),
             self._load_swiss_zones(bounds),
         )
         statuses = [osm_result.create_status(DataSource.COMMUNITY)]
@@ -65,6 +66,16 @@ class ZoneService:
         """Cancel the pending upstream requests."""
         for cache in (self._osm_cache, *self._swiss_caches):
             await cache.close()
+
+    async def _load_overpass_zones(
+        self, bounds: BoundingBox, coverage: Coverage
+    ) -> SourceResult[RestrictionZone]:
+        gaps = await run_in_threadpool(self._find_gaps, bounds)
+        return await load_uncovered_cells(self._osm_cache, coverage, bounds, self._timeout_s, gaps)
+
+    def _find_gaps(self, bounds: BoundingBox) -> list[BaseGeometry]:
+        with self._engine.connect() as connection:
+            return find_gaps(connection, bounds)
 
     async def _load_swiss_zones(self, bounds: BoundingBox) -> SourceResult[RestrictionZone] | None:
         if not bounds.overlaps(SWISS_BOUNDS):

@@ -10,7 +10,8 @@ from cairnbook.config import Settings
 from cairnbook.upstream.http import UpstreamHttpClient
 from cairnbook.zones.building import merge_parts, select_intersecting_zones
 from cairnbook.zones.schemas import RestrictionZone
-from cairnbook.zones.swiss.layers import Feature, SwissLayer
+from cairnbook.zones.swiss.features import Feature, MissingGeometryError
+from cairnbook.zones.swiss.layers import SwissLayer
 
 # Switzerland and Liechtenstein.
 SWISS_BOUNDS = BoundingBox(5.95, 45.81, 10.5, 47.81)
@@ -48,6 +49,8 @@ class GeoAdminClient:
         features = await self._fetch_features(layer, bounds.expand(PART_MARGIN_DEGREES))
         try:
             return await run_in_threadpool(_convert_features, layer, features, bounds)
+        except MissingGeometryError as error:
+            raise self._http.report_failure(f"a restriction of {layer.id} has no geometry") from error
         except ValueError as error:
             raise self._http.report_failure(f"a feature of {layer.id} has invalid properties") from error
 
@@ -58,10 +61,12 @@ class GeoAdminClient:
     async def _fetch_features(self, layer: SwissLayer, bounds: BoundingBox) -> list[Feature]:
         # A layer can consist of several tables with overlapping ids. `limit` and `offset` apply to each
         # table, so a page can be longer than PAGE_SIZE while the offset advances by PAGE_SIZE only.
-        features: dict[tuple[str, int | str], Feature] = {}
+        features: dict[tuple[type, int | str], Feature] = {}
         for page_index in range(MAX_PAGE_COUNT):
             page = await self._fetch_page(layer, bounds, page_index * PAGE_SIZE)
-            features |= {(feature.geometry.geom_type, feature.id): feature for feature in page}
+            for feature in page:
+                if feature.layer_id in (layer.id, None):
+                    features[type(feature.geometry), feature.id] = feature
             if len(page) < PAGE_SIZE:
                 return list(features.values())
         raise self._http.report_failure(f"{layer.id} has more than {MAX_PAGE_COUNT} pages")

@@ -6,12 +6,17 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from itertools import zip_longest
 
-from pydantic import BaseModel
-
 from cairnbook.schemas import DataSource
 from cairnbook.zones.building import ZoneAttributes, ZonePart, buffer_line
 from cairnbook.zones.schemas import ZoneType
-from cairnbook.zones.swiss.fields import GeoJsonGeometry, OptionalText
+from cairnbook.zones.swiss.features import (
+    ClosureProperties,
+    Feature,
+    GameReserveProperties,
+    ParkProperties,
+    RestZoneProperties,
+    ShootingProperties,
+)
 from cairnbook.zones.swiss.rest_zones import RestZoneRecord, create_rest_zone_part
 
 NUMBERED_NAME = re.compile(r"(?P<name>.*?) ?\(Nr\. (?P<object>[^.)]+)\.?(?P<part>[^)]*)\)")
@@ -28,72 +33,9 @@ NATIONAL_PARK_RULE = "Keep to the marked trails, in daylight only. No dogs or ca
 SHOOTING_RULE = "Army danger zone. Do not enter during firing, and check the shooting notice before you go."
 
 
-class Feature(BaseModel):
-    """A feature of an identify response."""
-
-    id: int | str
-    geometry: GeoJsonGeometry
-    properties: dict[str, object]
-
-
-class RestZoneProperties(BaseModel):
-    """Properties of a wildlife rest zone."""
-
-    wrz_name: OptionalText
-    kanton: str
-    bestimmung: OptionalText
-    best_de: OptionalText
-    schutzs_de: OptionalText
-    schutzzeit: OptionalText
-    zusatzinformation: OptionalText = None
-    url_kanton: OptionalText = None
-
-
-class GameReserveProperties(BaseModel):
-    """Properties of a federal game reserve."""
-
-    objektnummer: int | str
-    gebietsname: OptionalText
-    typ_de: OptionalText
-    refobjblatt: OptionalText = None
-
-
-class ParkProperties(BaseModel):
-    """Properties of a park of national importance."""
-
-    name: OptionalText
-    kategorie: OptionalText
-
-
-class ShootingProperties(BaseModel):
-    """Properties of a danger zone. The lists are parallel, and null when there is no notice."""
-
-    belplan_id: str
-    bezeichnung: OptionalText
-    url_en: OptionalText = None
-    belegungsdatum: list[str] | None
-    zeit_von: list[OptionalText] | None
-    zeit_bis: list[OptionalText] | None
-    kein_schiessen: list[bool | None] | None
-
-
-class ClosureProperties(BaseModel):
-    """Properties of a closed trail or its detour."""
-
-    sperrungen_type: str
-    title_de: OptionalText
-    title_en: OptionalText = None
-    abstract_de: OptionalText
-    abstract_en: OptionalText = None
-    duration_de: OptionalText
-    duration_en: OptionalText = None
-    url1_link_de: OptionalText = None
-    url1_link_en: OptionalText = None
-
-
 def convert_rest_zone(feature: Feature) -> ZonePart | None:
     """Convert a rest zone. The layer's lines are permitted paths, not restrictions."""
-    if feature.geometry.area == 0:
+    if feature.require_geometry().area == 0:
         return None
     properties = RestZoneProperties.model_validate(feature.properties)
     match = NUMBERED_NAME.fullmatch(properties.wrz_name or "")
@@ -109,7 +51,7 @@ def convert_rest_zone(feature: Feature) -> ZonePart | None:
         german_rule=properties.best_de,
         url=properties.url_kanton,
     )
-    return create_rest_zone_part(record, feature.geometry)
+    return create_rest_zone_part(record, feature.require_geometry())
 
 
 def convert_game_reserve(feature: Feature) -> ZonePart | None:
@@ -125,7 +67,9 @@ def convert_game_reserve(feature: Feature) -> ZonePart | None:
         source=DataSource.OFFICIAL_CH,
         url=properties.refobjblatt,
     )
-    return ZonePart(f"game-reserve/{properties.objektnummer}", str(feature.id), attributes, feature.geometry)
+    return ZonePart(
+        f"game-reserve/{properties.objektnummer}", str(feature.id), attributes, feature.require_geometry()
+    )
 
 
 def convert_national_park(feature: Feature) -> ZonePart | None:
@@ -141,7 +85,7 @@ def convert_national_park(feature: Feature) -> ZonePart | None:
         source=DataSource.OFFICIAL_CH,
         url="https://nationalpark.ch/",
     )
-    return ZonePart("national-park", str(feature.id), attributes, feature.geometry)
+    return ZonePart("national-park", str(feature.id), attributes, feature.require_geometry())
 
 
 def convert_shooting_zone(feature: Feature) -> ZonePart:
@@ -164,7 +108,9 @@ def convert_shooting_zone(feature: Feature) -> ZonePart:
         period_text=", ".join(_format_firing(*firing) for firing in firings) or None,
         dates=tuple(sorted({_parse_day(day) for day, _start, _end in firings})),
     )
-    return ZonePart(f"shooting/{properties.belplan_id}", str(feature.id), attributes, feature.geometry)
+    return ZonePart(
+        f"shooting/{properties.belplan_id}", str(feature.id), attributes, feature.require_geometry()
+    )
 
 
 def convert_trail_closure(feature: Feature) -> ZonePart | None:
@@ -181,7 +127,7 @@ def convert_trail_closure(feature: Feature) -> ZonePart | None:
         url=properties.url1_link_en or properties.url1_link_de,
         period_text=properties.duration_en or properties.duration_de,
     )
-    area = buffer_line(feature.geometry, CLOSURE_BUFFER_M)
+    area = buffer_line(feature.require_geometry(), CLOSURE_BUFFER_M)
     return ZonePart("trail-closure", str(feature.id), attributes, area)
 
 

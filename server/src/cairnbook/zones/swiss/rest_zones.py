@@ -1,6 +1,7 @@
 """The federal data model of wildlife rest zones, which the live layer and the bulk file share."""
 
-from dataclasses import dataclass
+import json
+from dataclasses import astuple, dataclass
 
 from shapely.geometry.base import BaseGeometry
 
@@ -40,21 +41,19 @@ class RestZoneRecord:
 
 
 def create_rest_zone_part(record: RestZoneRecord, geometry: BaseGeometry) -> ZonePart:
-    """Convert `record`, so that a zone has the same id whether it was fetched or imported."""
-    return ZonePart(
-        zone_key=f"wildlife-rest/{record.canton}-{record.object_number}",
-        part_key=f"{record.part_number.rpartition('.')[2]} {record.rule_code} {record.period_text}",
-        attributes=ZoneAttributes(
-            name=record.name,
-            type=ZoneType.WILDLIFE_REST,
-            rule=_describe_rule(record),
-            is_binding=record.is_binding,
-            source=DataSource.OFFICIAL_CH,
-            url=record.url,
-            period_text=record.period_text,
-        ),
-        geometry=geometry,
+    """Convert `record`, so that equal zones have the same id whether they were fetched or imported."""
+    attributes = ZoneAttributes(
+        name=record.name,
+        type=ZoneType.WILDLIFE_REST,
+        rule=_describe_rule(record),
+        is_binding=record.is_binding,
+        source=DataSource.OFFICIAL_CH,
+        url=record.url,
+        period_text=record.period_text,
     )
+    # Part numbers are not unique, and zones with different attributes must not get the same id.
+    part_key = json.dumps([record.part_number.rpartition(".")[2], *astuple(attributes)])
+    return ZonePart(f"wildlife-rest/{record.canton}-{record.object_number}", part_key, attributes, geometry)
 
 
 def _describe_rule(record: RestZoneRecord) -> str | None:

@@ -1,4 +1,4 @@
-"""Array types and index helpers of the routing package."""
+"""NumPy array types and index helpers."""
 
 from typing import Any
 
