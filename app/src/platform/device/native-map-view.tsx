@@ -7,14 +7,14 @@ import {
   type MapRef,
   type ViewState,
 } from "@maplibre/maplibre-react-native";
-import { useImperativeHandle, useRef, type ReactElement } from "react";
+import { useImperativeHandle, useMemo, useRef, useState, type ReactElement } from "react";
 
 import { CAMERA_ANIMATION_MS, MAP_ZOOM, NO_PADDING } from "@/constants/map";
 import type { MapViewProps } from "@/platform/map-view";
 import type { CameraTarget } from "@/types/map";
 import { toCoordinates, toLatLon } from "@/utils/geo/coordinates";
 
-import { NativeMapOverlay } from "./native-map-overlay";
+import { addOverlayAnchors, NativeMapOverlay } from "./native-map-overlay";
 
 export function NativeMapView({
   ref,
@@ -29,45 +29,46 @@ export function NativeMapView({
 }: MapViewProps): ReactElement {
   const mapRef = useRef<MapRef>(null);
   const cameraRef = useRef<CameraRef>(null);
-  // The native camera rejects calls until the map has loaded.
+  // Before the style has loaded, the camera ignores calls, and a call to the map crashes Android's UI thread.
+  const [styleLoad] = useState(createDeferred);
   const isLoadedRef = useRef(false);
-  const pendingTargetRef = useRef<CameraTarget>(null);
+  const anchoredStyle = useMemo(() => addOverlayAnchors(mapStyle, overlays.length), [mapStyle, overlays.length]);
 
-  function getMap(): MapRef {
+  async function waitForMap(): Promise<MapRef> {
+    await styleLoad.promise;
     if (!mapRef.current) throw new Error("The map view is not mounted.");
     return mapRef.current;
   }
 
-  function moveCamera(target: CameraTarget): void {
-    if (!isLoadedRef.current) {
-      pendingTargetRef.current = target;
-      return;
-    }
-    void cameraRef.current?.setStop({ ...toViewState(target), duration: CAMERA_ANIMATION_MS, easing: "ease" });
-  }
-
   function reportViewport({ center, zoom, bearing, bounds }: ViewState): void {
-    onViewportChange?.({ center: toLatLon(center), zoom, bearing, bounds });
+    // Earlier events describe the default camera, not `initialCamera`.
+    if (isLoadedRef.current) onViewportChange?.({ center: toLatLon(center), zoom, bearing, bounds });
   }
 
-  async function handleStyleLoad(): Promise<void> {
+  function handleStyleLoad(): void {
     if (isLoadedRef.current) return;
     isLoadedRef.current = true;
-    if (pendingTargetRef.current) moveCamera(pendingTargetRef.current);
-    reportViewport(await getMap().getViewState());
+    styleLoad.resolve();
+    mapRef.current?.getViewState().then(reportViewport, ignoreUnmountError);
   }
 
   useImperativeHandle(ref, () => ({
-    moveCamera,
+    moveCamera(target) {
+      const stop = { ...toViewState(target), duration: CAMERA_ANIMATION_MS, easing: "ease" as const };
+      styleLoad.promise.then(() => cameraRef.current?.setStop(stop)).catch(ignoreUnmountError);
+    },
     async project(position) {
-      const [x, y] = await getMap().project(toCoordinates(position));
+      const map = await waitForMap();
+      const [x, y] = await map.project(toCoordinates(position));
       return { x, y };
     },
     async unproject({ x, y }) {
-      return toLatLon(await getMap().unproject([x, y]));
+      const map = await waitForMap();
+      return toLatLon(await map.unproject([x, y]));
     },
-    queryFeatures({ x, y }, radius, layerIds) {
-      return getMap().queryRenderedFeatures(
+    async queryFeatures({ x, y }, radius, layerIds) {
+      const map = await waitForMap();
+      return map.queryRenderedFeatures(
         [
           [x - radius, y - radius],
           [x + radius, y + radius],
@@ -80,7 +81,7 @@ export function NativeMapView({
   return (
     <Map
       ref={mapRef}
-      mapStyle={mapStyle}
+      mapStyle={anchoredStyle}
       androidView="texture"
       attribution={false}
       logo={false}
@@ -106,8 +107,8 @@ export function NativeMapView({
         maxZoom={MAP_ZOOM.max}
       />
       <Images images={images} />
-      {overlays.map((overlay) => (
-        <NativeMapOverlay key={overlay.id} overlay={overlay} />
+      {overlays.map((overlay, index) => (
+        <NativeMapOverlay key={overlay.id} overlay={overlay} index={index} />
       ))}
     </Map>
   );
@@ -116,3 +117,12 @@ export function NativeMapView({
 function toViewState(target: CameraTarget): InitialViewState {
   return "bounds" in target ? target : { padding: NO_PADDING, ...target, center: toCoordinates(target.center) };
 }
+
+function createDeferred(): { promise: Promise<void>; resolve(): void } {
+  let resolve = (): void => {};
+  const promise = new Promise<void>((resolvePromise) => (resolve = resolvePromise));
+  return { promise, resolve };
+}
+
+/** A native call rejects if its view unmounts before the call runs. */
+function ignoreUnmountError(): void {}
