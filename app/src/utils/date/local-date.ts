@@ -1,7 +1,10 @@
 import lookUpTimeZone from "@photostructure/tz-lookup";
 
+import { MINUTE_MS } from "@/constants/time";
 import type { LatLon } from "@/types/geo";
 import type { IsoDate } from "@/types/records";
+
+import { getDateTimeFormat } from "./date-time-format";
 
 /** IANA name of the time zone at `position`. */
 export function findTimeZone({ lat, lon }: LatLon): string {
@@ -10,8 +13,10 @@ export function findTimeZone({ lat, lon }: LatLon): string {
 
 /** The calendar date of `time` in `timeZone`, which defaults to the phone's. */
 export function toLocalDate(time: number, timeZone?: string): IsoDate {
+  // A cached format would not follow a change of the phone's time zone.
+  if (!timeZone) return new Date(time - new Date(time).getTimezoneOffset() * MINUTE_MS).toISOString().split("T")[0];
   const options = { timeZone, year: "numeric", month: "2-digit", day: "2-digit" } as const;
-  const [month, day, year] = new Intl.DateTimeFormat("en-US", options).format(time).split("/");
+  const [month, day, year] = getDateTimeFormat("en-US", options).format(time).split("/");
   return `${year}-${month}-${day}`;
 }
 

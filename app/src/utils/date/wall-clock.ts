@@ -1,7 +1,8 @@
 /** A wall-clock time is what the clocks of a time zone show, stored as if it were a UTC instant. */
+import { getDateTimeFormat } from "./date-time-format";
 
 export function toWallClock(time: number, timeZone: string): number {
-  const format = new Intl.DateTimeFormat("en-GB", {
+  const format = getDateTimeFormat("en-GB", {
     timeZone,
     year: "numeric",
     month: "2-digit",
@@ -12,7 +13,8 @@ export function toWallClock(time: number, timeZone: string): number {
     hourCycle: "h23",
   });
   const [day, month, year, hour, minute, second] = format.format(time).split(/\D+/).map(Number);
-  return Date.UTC(year, month - 1, day, hour, minute, second, new Date(time).getUTCMilliseconds());
+  // Hermes on Android formats hour 0 as 24, despite `hourCycle`.
+  return Date.UTC(year, month - 1, day, hour % 24, minute, second, new Date(time).getUTCMilliseconds());
 }
 
 /** The instant at which the clocks of `timeZone` show `wallClock`. */

@@ -1,6 +1,7 @@
 import type { LatLon } from "@/types/geo";
 import type { IsoDate } from "@/types/records";
 import type { UnitSystem } from "@/types/settings";
+import { getDateTimeFormat } from "@/utils/date/date-time-format";
 
 const METERS_PER_FOOT = 0.3048;
 const METERS_PER_MILE = 1609.344;
@@ -34,7 +35,6 @@ export class Formatter {
   private readonly locale: string;
   // Creating an Intl format is slow on Hermes, and lists format hundreds of values.
   private readonly numberFormats: Record<number, Intl.NumberFormat> = {};
-  private readonly dateFormats: Record<string, Intl.DateTimeFormat> = {};
 
   constructor(unitSystem: UnitSystem, locale: string) {
     this.units = UNITS[unitSystem];
@@ -129,9 +129,7 @@ export class Formatter {
   }
 
   private formatInstant(time: number, options: Intl.DateTimeFormatOptions): string {
-    const key = JSON.stringify(options);
-    this.dateFormats[key] ??= new Intl.DateTimeFormat(this.locale, options);
-    return this.dateFormats[key].format(time);
+    return getDateTimeFormat(this.locale, options).format(time);
   }
 }
 
