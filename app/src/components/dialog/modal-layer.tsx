@@ -1,6 +1,6 @@
 import { NavigationContext } from "@react-navigation/native";
-import { use, type ReactElement, type ReactNode } from "react";
-import { KeyboardAvoidingView, Pressable, StyleSheet } from "react-native";
+import { use, useLayoutEffect, type ReactElement, type ReactNode } from "react";
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from "react-native";
 import { Portal } from "react-native-paper";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -27,6 +27,8 @@ export function ModalLayer({ alignment, onDismiss, children }: Props): ReactElem
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   useBackButton(onDismiss);
   useModalRegistration();
+  // KeyboardAvoidingView ignores a keyboard that is already open. This runs before a field of `children` takes focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 
   return (
     <Portal>

@@ -5,7 +5,7 @@ import { useAutosavedText, type AutosaveOptions } from "@/hooks/records/useAutos
 
 import { TextField, type TextFieldProps } from "./text-field";
 
-type Props = AutosaveOptions & Pick<TextFieldProps, "label" | "placeholder" | "style">;
+type Props = AutosaveOptions & Pick<TextFieldProps, "label" | "placeholder" | "scrollEnabled" | "style">;
 
 /** A multi-line field for one text of a record. It has no Save button and no visible label. */
 export function AutosavedTextField({ recordId, storedText, writeText, ...fieldProps }: Props): ReactElement {
@@ -13,6 +13,8 @@ export function AutosavedTextField({ recordId, storedText, writeText, ...fieldPr
   const { text, hasFailed, changeText, saveText } = useAutosavedText({ recordId, storedText, writeText });
   return (
     <TextField
+      // iOS scrolls the screen to the caret only if the field itself does not scroll.
+      scrollEnabled={false}
       {...fieldProps}
       isLabelHidden
       multiline

@@ -98,6 +98,7 @@ export function PhotoViewer({ photos, initialIndex, trackOverlay, onClose }: Pro
                 writeText={updateCaption}
                 label={t("photo.caption")}
                 placeholder={t("photo.captionPlaceholder")}
+                scrollEnabled
                 style={styles.caption}
               />
             </View>

@@ -1,4 +1,5 @@
 import { screen, userEvent } from "@testing-library/react-native";
+import { Keyboard } from "react-native";
 
 import { createTestContext } from "@/test/context";
 import { renderElement } from "@/test/render";
@@ -19,6 +20,14 @@ it("saves the name without surrounding spaces", async () => {
   await saveName("  Ridge walk ");
 
   expect(onSave).toHaveBeenCalledWith("Ridge walk");
+});
+
+it("dismisses the keyboard of the screen below it when it opens", async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
+
+  await saveName("Ridge walk");
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 it.each([
