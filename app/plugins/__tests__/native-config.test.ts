@@ -11,9 +11,8 @@ const output = execFileSync("npx", ["expo", "config", "--type", "introspect", "-
 const { android, ios } = JSON.parse(output)._internal.modResults;
 const { manifest } = android.manifest;
 
-// The development client adds the local network text, and removes it from a release build.
 const usageKeys = Object.keys(ios.infoPlist)
-  .filter((key) => key.endsWith("UsageDescription") && !ios.infoPlist[key].startsWith("Expo Dev Launcher"))
+  .filter((key) => key.endsWith("UsageDescription"))
   .sort();
 
 function listPermissions({ isRemoved }) {
@@ -49,6 +48,10 @@ describe("Android", () => {
     );
   });
 
+  it("leaves plain HTTP to the manifest of the debug build", () => {
+    expect(manifest.application[0].$["android:usesCleartextTraffic"]).toBeUndefined();
+  });
+
   it("excludes the app's data from the system backup", () => {
     expect(manifest.application[0].$["android:allowBackup"]).toBe("false");
   });
@@ -62,6 +65,7 @@ describe("iOS", () => {
   it("declares exactly the permissions that the app uses", () => {
     expect(usageKeys).toEqual([
       "NSCameraUsageDescription",
+      "NSLocalNetworkUsageDescription",
       "NSLocationAlwaysAndWhenInUseUsageDescription",
       "NSLocationWhenInUseUsageDescription",
       "NSPhotoLibraryUsageDescription",
@@ -71,6 +75,13 @@ describe("iOS", () => {
   it.each(usageKeys)("explains %s in English and German", (key) => {
     expect(ios.infoPlist[key]).toMatch(/^Cairnbook /);
     expect(germanTexts.ios[key]).toMatch(/^Cairnbook /);
+  });
+
+  it("allows plain HTTP only in the local network", () => {
+    expect(ios.infoPlist.NSAppTransportSecurity).toEqual({
+      NSAllowsArbitraryLoads: false,
+      NSAllowsLocalNetworking: true,
+    });
   });
 
   it("has no entitlement for push notifications", () => {
