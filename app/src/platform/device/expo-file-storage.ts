@@ -29,6 +29,8 @@ export class ExpoFileStorage implements FileStorage {
   }
 
   async writeFile(path: string, content: Uint8Array | string): Promise<void> {
+    // An empty file cannot be partly written, and the first launch writes hundreds of them.
+    if (content.length === 0) return this.prepareTarget(path).write("");
     const partialFile = this.prepareTarget(path + PARTIAL_FILE_SUFFIX);
     try {
       partialFile.write(content);

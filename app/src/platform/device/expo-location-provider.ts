@@ -3,6 +3,7 @@ import { defineTask } from "expo-task-manager";
 import { Linking, Platform } from "react-native";
 
 import { LIGHT_COLORS } from "@/constants/colors";
+import { MAX_POSITION_AGE_MS } from "@/constants/limits";
 import { SECOND_MS } from "@/constants/time";
 import type { LocationProvider, LocationTaskHandler } from "@/platform/location-provider";
 import type { LocationFix, UserPosition } from "@/types/location";
@@ -49,16 +50,17 @@ export const expoLocationProvider: LocationProvider = {
 
   async watchPosition(listener) {
     const subscription = await Location.watchPositionAsync(
-      // The High preset alone reports only every 50 m on Android.
+      // The High preset alone reports only every 50 m on Android, and so never during a rest.
       {
         accuracy: Location.Accuracy.High,
         timeInterval: SECOND_MS,
-        distanceInterval: 1,
+        distanceInterval: 0,
         mayShowUserSettingsDialog: false,
       },
       (location) => {
         const position = toPosition(location);
-        if (position) listener(position);
+        // iOS first delivers its cached location, at any age.
+        if (position && Date.now() - location.timestamp <= MAX_POSITION_AGE_MS) listener(position);
       },
     );
     return () => subscription.remove();

@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 
 import type { LocalNotification, Notifier } from "@/platform/notifier";
 
+const ANDROID_13_API_LEVEL = 33;
 const CHANNEL_ID = "hike-alerts";
 /** Long enough to be felt through a backpack. */
 const VIBRATION_PATTERN_MS = [0, 600, 250, 600];
@@ -20,6 +21,13 @@ export function createExpoNotifier(): Notifier {
 
   return {
     async isPermissionDenied() {
+      // Android 13 reports "denied" even before the first prompt, which is when the channel is created.
+      if (
+        Platform.OS === "android" &&
+        Platform.Version >= ANDROID_13_API_LEVEL &&
+        !(await Notifications.getNotificationChannelAsync(CHANNEL_ID))
+      )
+        return false;
       const { status } = await Notifications.getPermissionsAsync();
       return status === Notifications.PermissionStatus.DENIED;
     },

@@ -11,7 +11,7 @@ const FILE_NAME_PATTERN = /[^/:]+\.[a-z]{2,4}$/i;
 
 /** Receives the URLs of the intent filters and document types in app.json. */
 export class LinkingIncomingFiles implements IncomingFiles {
-  private hasReadLaunchUrl = false;
+  private handledLaunchUrl: string | null = null;
 
   subscribe(listener: (file: ExternalFile) => void): () => void {
     function handleUrl(url: string | null): void {
@@ -19,8 +19,11 @@ export class LinkingIncomingFiles implements IncomingFiles {
       if (file) listener(file);
     }
 
-    if (!this.hasReadLaunchUrl) void Linking.getInitialURL().then(handleUrl);
-    this.hasReadLaunchUrl = true;
+    // On Android the process can outlive its activity, and each new activity has its own launch URL.
+    void Linking.getInitialURL().then((url) => {
+      if (url !== this.handledLaunchUrl) handleUrl(url);
+      this.handledLaunchUrl = url;
+    });
     const subscription = Linking.addEventListener("url", ({ url }) => handleUrl(url));
     return () => subscription.remove();
   }

@@ -24,6 +24,14 @@ it("replaces a file and leaves no temporary one", async () => {
   expect(await storage.listFiles("tiles")).toEqual([{ path: "tiles/base/1", sizeBytes: 5 }]);
 });
 
+it("replaces a file with empty content", async () => {
+  await storage.writeFile("tiles/1", "old");
+
+  await storage.writeFile("tiles/1", new Uint8Array(0));
+
+  expect(await storage.listFiles("tiles")).toEqual([{ path: "tiles/1", sizeBytes: 0 }]);
+});
+
 it("keeps the old content when a write fails", async () => {
   await storage.writeFile("tiles/1", "old");
   jest.spyOn(File.prototype, "write").mockImplementation(() => {

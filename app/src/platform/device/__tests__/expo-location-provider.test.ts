@@ -97,11 +97,26 @@ it("reports watched positions without their altitude until it is stopped", async
   Location.watchPositionAsync.mockResolvedValue({ remove });
 
   const stopWatching = await expoLocationProvider.watchPosition(listener);
-  Location.watchPositionAsync.mock.calls[0][1](createLocation());
+  Location.watchPositionAsync.mock.calls[0][1]({ ...createLocation(), timestamp: Date.now() });
   stopWatching();
 
   expect(listener).toHaveBeenCalledWith({ lat: 47, lon: 9, accuracyM: 5 });
   expect(remove).toHaveBeenCalled();
+});
+
+it("watches without a distance filter, so that updates continue during a rest", async () => {
+  await expoLocationProvider.watchPosition(jest.fn());
+
+  expect(Location.watchPositionAsync.mock.calls[0][0]).toMatchObject({ distanceInterval: 0 });
+});
+
+it("drops a watched position that is older than a minute", async () => {
+  const listener = jest.fn();
+  await expoLocationProvider.watchPosition(listener);
+
+  Location.watchPositionAsync.mock.calls[0][1]({ ...createLocation(), timestamp: Date.now() - 61_000 });
+
+  expect(listener).not.toHaveBeenCalled();
 });
 
 it("opens Android's screen for location services", async () => {

@@ -9,6 +9,7 @@ jest.mock("expo-notifications", () => ({
   SchedulableTriggerInputTypes: { TIME_INTERVAL: "timeInterval" },
   cancelScheduledNotificationAsync: jest.fn(),
   dismissNotificationAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -73,4 +74,16 @@ it("cancels both the scheduled and the shown notification", async () => {
 
   expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith("offRoute");
   expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith("offRoute");
+});
+
+it.each([
+  ["before", false, null],
+  ["after", true, { id: "hike-alerts" }],
+])("on Android 13 %s the first prompt, reports a denial as %s", async (_time, isDenied, channel) => {
+  jest.replaceProperty(Platform, "OS", "android");
+  jest.spyOn(Platform, "Version", "get").mockReturnValue(33);
+  Notifications.getNotificationChannelAsync.mockResolvedValue(channel);
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: "denied" });
+
+  expect(await createExpoNotifier().isPermissionDenied()).toBe(isDenied);
 });

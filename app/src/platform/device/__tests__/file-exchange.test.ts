@@ -67,6 +67,13 @@ describe("incoming files", () => {
     expect(await receiveLaunchFiles("ios", "file:///Inbox/Tour.gpx", incomingFiles)).toEqual([]);
   });
 
+  it("delivers the launch file of a second Android activity in the same process", async () => {
+    const incomingFiles = new LinkingIncomingFiles();
+    await receiveLaunchFiles("android", null, incomingFiles);
+
+    expect(await receiveLaunchFiles("android", "content://downloads/Tour.gpx", incomingFiles)).toEqual(["Tour.gpx"]);
+  });
+
   it("delivers a file that is opened while the app runs", async () => {
     const names = await receiveLaunchFiles("ios", null);
 
