@@ -18,3 +18,13 @@ export function findRuns(values: unknown[]): { startIdx: number; endIdx: number 
   }
   return runs;
 }
+
+export function concatenateBytes(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> {
+  const bytes = new Uint8Array(sumValues(chunks, (chunk) => chunk.length));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}

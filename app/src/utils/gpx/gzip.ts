@@ -1,6 +1,7 @@
 import { Gunzip } from "fflate";
 
 import { MAX_GPX_SIZE_BYTES } from "@/constants/limits";
+import { concatenateBytes } from "@/utils/array/arrays";
 
 import { GpxError } from "./gpx-error";
 
@@ -13,10 +14,10 @@ export function isGzip(bytes: Uint8Array): boolean {
 
 /** Awaits `onStep` between steps. Throws GpxError if the data is damaged or exceeds MAX_GPX_SIZE_BYTES. */
 export async function decompressGzip(bytes: Uint8Array, onStep: () => Promise<void> | void): Promise<Uint8Array> {
-  const parts: { offset: number; data: Uint8Array }[] = [];
+  const chunks: Uint8Array[] = [];
   let sizeBytes = 0;
   const stream = new Gunzip((data) => {
-    parts.push({ offset: sizeBytes, data });
+    chunks.push(data);
     sizeBytes += data.length;
   });
   for (let offset = 0; offset < bytes.length; offset += STEP_SIZE_BYTES) {
@@ -28,7 +29,5 @@ export async function decompressGzip(bytes: Uint8Array, onStep: () => Promise<vo
     if (sizeBytes > MAX_GPX_SIZE_BYTES) throw new GpxError("tooLarge");
     await onStep();
   }
-  const result = new Uint8Array(sizeBytes);
-  for (const { offset, data } of parts) result.set(data, offset);
-  return result;
+  return concatenateBytes(chunks);
 }
