@@ -21,6 +21,13 @@ const LAYERS = [
 ];
 const TEST_FILES = ["**/__tests__/**", "src/test/**"];
 const GLOBALS_MISSING_IN_HERMES = ["window", "document", "navigator", "localStorage", "crypto", "Buffer", "DOMParser"];
+// tsc accepts these, and Node and Chromium have them.
+const PROPERTIES_MISSING_IN_HERMES = [
+  ...["DisplayNames", "ListFormat", "Locale", "RelativeTimeFormat", "Segmenter", "supportedValuesOf"].map(
+    (property) => ({ object: "Intl", property }),
+  ),
+  ...["formatRange", "formatToParts", "throwIfAborted"].map((property) => ({ property })),
+].map((restriction) => ({ ...restriction, message: "It is missing or incomplete on Android or iOS." }));
 
 const devImport = { regex: "(^|/)(dev|test)/", message: "Production code imports neither dev/ nor test/." };
 const deviceImport = { regex: "platform/device", message: "Only index.ts imports the device adapters." };
@@ -64,6 +71,7 @@ module.exports = defineConfig([
       "no-nested-ternary": "error",
       "no-restricted-globals": ["error", ...GLOBALS_MISSING_IN_HERMES],
       "no-restricted-imports": ["error", { patterns: [devImport, deviceImport] }],
+      "no-restricted-properties": ["error", ...PROPERTIES_MISSING_IN_HERMES],
     },
   },
   { files: ["index.ts"], rules: { "no-restricted-imports": ["error", { patterns: [devImport] }] } },

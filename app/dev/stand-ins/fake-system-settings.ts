@@ -6,4 +6,6 @@ export class FakeSystemSettings implements SystemSettings {
   async openAppSettings(): Promise<void> {
     this.openCount++;
   }
+
+  applyTheme(): void {}
 }

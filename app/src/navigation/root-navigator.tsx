@@ -14,7 +14,9 @@ export function RootNavigator(): ReactElement {
   const context = useServiceContext();
   const { colors, dark } = useAppTheme();
   const hasAcceptedSafetyNotice = useSetting("hasAcceptedSafetyNotice");
+  const theme = useSetting("theme");
   useEffect(() => startBackgroundJobs(context), [context]);
+  useEffect(() => context.platform.systemSettings.applyTheme(theme), [context, theme]);
 
   if (!hasAcceptedSafetyNotice) return <WelcomeScreen />;
 
