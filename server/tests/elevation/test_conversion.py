@@ -32,6 +32,16 @@ def test_fills_an_enclosed_void(tmp_path, store_dem, declared_nodata):
     assert model.sample_points(9.05, 47.05) == pytest.approx(1000)
 
 
+def test_the_centre_of_a_void_beyond_the_search_distance_stays_unknown(tmp_path, store_dem, monkeypatch):
+    monkeypatch.setattr("cairnbook.elevation.conversion.CHUNK_PADDING", 2)
+    elevations = FLAT_ELEVATIONS.copy()
+    elevations[1:9, 1:9] = VOID
+
+    model = ElevationModel([store_dem(write_dem(tmp_path / "dem.tif", elevations, nodata=VOID))])
+
+    assert model.sample_points([9.015, 9.05], [47.05, 47.05]) == pytest.approx([1000, np.nan], nan_ok=True)
+
+
 def test_does_not_extrapolate_beyond_the_outline_of_the_data(tmp_path, store_dem):
     elevations = FLAT_ELEVATIONS.copy()
     elevations[:, 5:] = VOID

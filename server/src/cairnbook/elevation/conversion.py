@@ -142,12 +142,12 @@ def _convert_chunk(
 
 
 def _fill_voids(elevations: NDArray[np.float32]) -> NDArray[np.float32]:
-    """Interpolate the nodata areas that data encloses. Nodata beyond the DEM's outline stays NaN."""
+    """Interpolate enclosed nodata within CHUNK_PADDING pixels of data. All other nodata stays NaN."""
     has_data = ~np.isnan(elevations)
     labels, _ = ndimage.label(~has_data)
     edge_labels = np.concatenate([labels[0], labels[-1], labels[:, 0], labels[:, -1]])
     is_void = ~has_data & ~np.isin(labels, edge_labels)
     if not is_void.any():
         return elevations
-    filled = fillnodata(np.nan_to_num(elevations), mask=has_data, max_search_distance=CHUNK_PADDING)
+    filled = fillnodata(elevations.copy(), mask=has_data, max_search_distance=CHUNK_PADDING)
     return np.where(is_void, filled, elevations)
