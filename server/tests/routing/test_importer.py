@@ -115,6 +115,22 @@ def test_regions_join_although_they_disagree_on_the_position_of_a_node(client, i
     assert get_distance_m(client, 1, 5) == 1400
 
 
+@pytest.mark.parametrize(
+    ("way", "node_tags"),
+    [
+        ("w1 Thighway=path,access=private Nn1,n2,n3", {}),
+        ("w1 Thighway=via_ferrata Nn1,n2,n3", {}),
+        (DIRECT_PATH, {2: "barrier=gate,access=private"}),
+    ],
+)
+def test_a_way_that_the_latest_import_closes_is_closed_in_all_regions(client, import_ways, way, node_tags):
+    import_ways(DIRECT_PATH, DETOUR_PATH, name="older")
+
+    import_ways(way, DETOUR_PATH, node_tags=node_tags, name="newer")
+
+    assert get_distance_m(client, 1, 3) == 1300
+
+
 def test_deleting_a_region_restores_the_tiles_of_the_other(engine, settings, import_ways):
     import_ways(DIRECT_PATH, DETOUR_PATH, name="north")
     expected_tiles = load_tiles(engine)

@@ -140,7 +140,7 @@ def test_path_grades_cover_the_route_and_mark_assumed_ranges():
     ] == [(0, 300, "T2", False), (300, 900, "T2", True), (900, 1000, "T3", False)]
 
 
-def test_refuses_a_route_that_only_its_windings_make_longer_than_300_km():
+def test_refuses_a_route_over_300_km_whose_straight_legs_are_within_the_limit():
     graph = create_graph(create_detour(7000))
 
     assert get_route_error(graph, *[START, END] * 25).code == "route_too_long"

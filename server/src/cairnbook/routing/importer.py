@@ -1,14 +1,16 @@
 """The import step: stores a region's walkable ways and rebuilds the graph tiles that they affect."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from itertools import pairwise
 from typing import Any
 
 import shapely
+from sqlalchemy import BigInteger, Select, delete, func, literal, select, tuple_
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from cairnbook.osm.context import ImportContext
 from cairnbook.osm.elevation_tag import parse_elevation_tag
-from cairnbook.osm.extract import OsmExtract
+from cairnbook.osm.extract import ANY_VALUE, OsmExtract
 from cairnbook.osm.objects import OsmWay
 from cairnbook.osm.rows import replace_region_rows
 from cairnbook.routing import way_rules
@@ -22,7 +24,9 @@ SPOT_HEIGHT_SELECTOR = {"natural": {"peak", "volcano", "saddle"}, "mountain_pass
 def import_routing_graph(context: ImportContext) -> None:
     """Replace the region's ways. Tiles are built from the ways of all regions, which joins their graphs."""
     tile_ids = list_region_tiles(context) | list_tiles_under_dem(context)
-    replace_region_rows(context, WalkableWayRow, _read_way_rows(context.extract))
+    locked_gate_ids = _read_locked_gate_ids(context.extract)
+    _delete_closed_ways(context, locked_gate_ids)
+    replace_region_rows(context, WalkableWayRow, _read_way_rows(context.extract, locked_gate_ids))
     replace_region_rows(context, SpotHeightRow, _read_spot_height_rows(context))
     tile_ids |= list_region_tiles(context)
     for tile_id in context.track_progress(sorted(tile_ids), "graph tiles", total=len(tile_ids)):
@@ -35,11 +39,35 @@ def read_marked_way_ids(extract: OsmExtract) -> set[int]:
     return {way_id for relation in relations for way_id in relation.way_ids}
 
 
-def _read_way_rows(extract: OsmExtract) -> Iterator[dict[str, Any]]:
-    marked_way_ids = read_marked_way_ids(extract)
+def _read_locked_gate_ids(extract: OsmExtract) -> set[int]:
     gates = extract.read_nodes({"barrier": way_rules.LOCKABLE_BARRIERS})
-    locked_gate_ids = {gate.id for gate in gates if way_rules.is_closed_to_pedestrians(gate.tags)}
+    return {gate.id for gate in gates if way_rules.is_closed_to_pedestrians(gate.tags)}
 
+
+def _delete_closed_ways(context: ImportContext, locked_gate_ids: set[int]) -> None:
+    """Delete the stored ways that the extract closes, which an older region may still hold as walkable."""
+    highways = context.extract.read_ways({"highway": ANY_VALUE})
+    closed_way_ids = [way.id for way in highways if not way_rules.is_walkable(way.tags)]
+    row = WalkableWayRow
+    context.connection.execute(delete(row).where(row.way_id.in_(_select_ids(closed_way_ids))))
+    nodes = (
+        select(row.way_id, row.first_node_index, func.unnest(row.node_ids).label("node_id"))
+        .where(row.geometry.intersects(func.ST_MakeEnvelope(*context.bounds, 4326)))
+        .subquery()
+    )
+    gated_keys = select(nodes.c.way_id, nodes.c.first_node_index).where(
+        nodes.c.node_id.in_(_select_ids(locked_gate_ids))
+    )
+    context.connection.execute(delete(row).where(tuple_(row.way_id, row.first_node_index).in_(gated_keys)))
+
+
+def _select_ids(ids: Iterable[int]) -> Select[Any]:
+    """Pass `ids` as one array, since a statement can have only 65,535 parameters."""
+    return select(func.unnest(literal(list(ids), ARRAY(BigInteger))))
+
+
+def _read_way_rows(extract: OsmExtract, locked_gate_ids: set[int]) -> Iterator[dict[str, Any]]:
+    marked_way_ids = read_marked_way_ids(extract)
     for way in extract.read_ways({"highway": way_rules.HIGHWAY_COST_FACTORS}, with_node_ids=True):
         if not way_rules.is_walkable(way.tags):
             continue
