@@ -4,8 +4,8 @@ import { getText, launchApp, openTab, pressButton, setAirplaneMode } from "../su
 import { getRow, scrollToPanel } from "../support/archive";
 import { createFile, createTrack, importHikes, pickFiles, receiveSharedFile } from "../support/gpx";
 import { PLACES } from "../support/places";
-import { fillCredentials, test, toggleSync } from "../support/sync";
 import { captureScreen } from "../support/screenshots";
+import { fillCredentials, test, toggleSync } from "../support/sync";
 
 const HIKES = [PLACES.easyPeak, PLACES.westPeak, PLACES.hut].map((place, index) => ({
   name: `Hike ${index + 1}`,
@@ -79,11 +79,12 @@ test("backup and restore", async ({ page }) => {
   await openTab(page, "Settings");
   const backup = await receiveSharedFile(page, /Create backup/);
   await openTab(page, "Archive");
+  await getRow(page, HIKES[1].name).click();
+  await page.getByRole("textbox", { name: "Notes" }).fill("Edited after the backup");
+  await pressButton(page, "Back");
   await getRow(page, HIKES[0].name).click();
   await pressButton(page, "Delete hike");
   await pressButton(page, "Delete");
-  await getRow(page, HIKES[1].name).click();
-  await page.getByRole("textbox", { name: "Notes" }).fill("Edited after the backup");
 
   await openTab(page, "Settings");
   await pickFiles(page, /Restore backup/, [createFile("hike.gpx", "<gpx/>")]);

@@ -13,6 +13,7 @@ const WEBDAV_STATUS_MESSAGE = /status of 40[45] .*\(https:\/\/localhost/;
 export const test = baseTest.extend<{ webDav: CloudCredentials; secondPage: Page }>({
   ignoreHTTPSErrors: true,
   expectedConsoleError: WEBDAV_STATUS_MESSAGE,
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies of a fixture from this pattern.
   webDav: ({}, runTest, { parallelIndex }) => runWithWebDavServer(PREVIEW_PORT + 1 + parallelIndex, runTest),
   /** A second phone: a browser context with its own storage. */
   secondPage: async ({ browser }, runTest) => {

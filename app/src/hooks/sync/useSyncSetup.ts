@@ -34,7 +34,8 @@ export function useSyncSetup(account: CloudAccount | null): SyncSetup {
   const askConfirmation = useConfirmation();
   const form = useForm<CloudCredentials>({
     resolver: zodResolver(createCredentialsSchema(t)),
-    defaultValues: account ?? { serverUrl: "", username: "", password: "" },
+    // The stored password is left out: the form could show it, or send it to an edited address.
+    defaultValues: { serverUrl: account?.serverUrl ?? "", username: account?.username ?? "", password: "" },
   });
   const markSaved = useLeaveConfirmation(form.formState.isDirty, {
     title: t("sync.setup.discard.title"),

@@ -4,8 +4,8 @@ export const sync: typeof en = {
   title: "Synchronisierung",
   switch: {
     title: "Mit deiner Cloud abgleichen",
-    on: "Touren, Fotos, Routen und Gipfel",
-    off: "Aus. Deine Touren bleiben auf diesem Telefon.",
+    on: "Touren, Fotos und Routen",
+    off: "Aus. Deine Touren bleiben hier.",
   },
   signedInAs: "Angemeldet als {{username}}",
   signIn: "Anmelden",

@@ -1,7 +1,7 @@
 export const backup = {
   create: {
     title: "Create backup",
-    description: "All hikes, photos and routes in one file",
+    description: "Hikes, photos and routes as a zip",
     progress: "Creating your backup",
     failed: "Could not create the backup. Check that the phone has free storage, then try again.",
     incomplete_one: "{{count}} track or photo is missing on this phone, and so from the backup.",

@@ -2,8 +2,8 @@ export const sync = {
   title: "Cloud sync",
   switch: {
     title: "Sync with your cloud",
-    on: "Hikes, photos, routes and summits",
-    off: "Off. Your hikes stay on this phone.",
+    on: "Hikes, photos and routes",
+    off: "Off. Your hikes stay here.",
   },
   signedInAs: "Signed in as {{username}}",
   signIn: "Sign in",

@@ -13,7 +13,7 @@ export interface SyncResult {
   waitingRecordCount: number;
 }
 
-/** Runs one sync. It may fail at any point; the next one continues from there. */
+/** Runs one sync, as docs/data-formats.md describes it. It may fail at any point; the next one continues from there. */
 export async function synchronizeRecords(session: SyncSession): Promise<SyncResult> {
   const damagedFileCount = await pullRecords(session);
   const requests = await listRequests(session.cloud);

@@ -77,6 +77,8 @@ async function playScenario({ clockSkewsMs, rounds, idSeed }, isEditAllowed) {
   // Ids decide ties and the order of files, so they come from the seed too.
   let idCount = 0;
   jest.spyOn(uuid, "v4").mockImplementation(() => deriveId(String(idSeed), String(idCount++)));
+  // Concurrent syncs would otherwise yield to each other by the real time that has passed.
+  jest.spyOn(performance, "now").mockReturnValue(0);
   let time = Date.UTC(2026, 6, 10);
   const clock = jest.spyOn(Date, "now").mockReturnValue(time);
   const cloud = new TestCloud();
