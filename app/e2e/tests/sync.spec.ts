@@ -38,6 +38,7 @@ test("acceptance check 12: a note edited on one device shows on the other after 
   secondPage,
   webDav,
 }) => {
+  test.slow(true, "It launches the app three times, and a WebDAV server.");
   await launchWithHike(page);
   await setUpSync(page, webDav);
   await launchApp(secondPage);
