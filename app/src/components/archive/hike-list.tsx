@@ -1,14 +1,14 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { ChipRow } from "@/components/form/chip-row";
 import { SearchField } from "@/components/form/search-field";
+import { VirtualList } from "@/components/layout/virtual-list";
 import { EmptyState } from "@/components/status/empty-state";
 import { ListSkeleton } from "@/components/status/list-skeleton";
 import { QueryContent } from "@/components/status/query-content";
-import { SCREEN_PADDING, SPACING } from "@/constants/dimensions";
+import { SPACING } from "@/constants/dimensions";
 import { useArchivePages } from "@/hooks/archive/useArchivePages";
 import { useHikeYears } from "@/hooks/archive/useHikeYears";
 import { useFormatter } from "@/hooks/settings/useFormatter";
@@ -50,7 +50,7 @@ export function HikeList({ hasTotals, renderRow }: Props): ReactElement {
   return (
     <QueryContent query={pagesQuery} skeleton={<ListSkeleton />}>
       {({ hikes, totals }) => (
-        <FlashList
+        <VirtualList
           data={hikes}
           keyExtractor={(hike) => hike.id}
           renderItem={({ item, index }) => (
@@ -63,10 +63,6 @@ export function HikeList({ hasTotals, renderRow }: Props): ReactElement {
             </ListEntry>
           )}
           onEndReached={loadNextPage}
-          keyboardShouldPersistTaps="handled"
-          // By default the list would scroll after the first visible row when the filter changes.
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={SCREEN_PADDING}
           ListHeaderComponent={
             <View style={styles.header}>
               {hasTotals && totals && <ArchiveTotalsPanel totals={totals} />}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -9,7 +8,8 @@ import { ListEntry } from "@/components/archive/list-entry";
 import { DetailTitle } from "@/components/display/detail-title";
 import { HikeStatistics } from "@/components/hike/hike-statistics";
 import { Panel } from "@/components/layout/panel";
-import { SCREEN_PADDING, SPACING } from "@/constants/dimensions";
+import { VirtualList } from "@/components/layout/virtual-list";
+import { SPACING } from "@/constants/dimensions";
 import { DAY_MS } from "@/constants/time";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { useFormatter } from "@/hooks/settings/useFormatter";
@@ -44,7 +44,7 @@ export function CollectionContent({ details: { collection, hikes, totals } }: Pr
     ascentCount > 0 && t("collection.summitAscents", { count: ascentCount }),
   ];
   return (
-    <FlashList
+    <VirtualList
       data={hikes}
       keyExtractor={(hike) => hike.id}
       renderItem={({ item, index }) => (
@@ -52,8 +52,6 @@ export function CollectionContent({ details: { collection, hikes, totals } }: Pr
           <HikeRow hike={item} hasYear onPress={() => navigation.navigate("HikeDetail", { hikeId: item.id })} />
         </ListEntry>
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={SCREEN_PADDING}
       ListHeaderComponent={
         <View style={styles.header}>
           <CollectionMap hikes={hikes} />

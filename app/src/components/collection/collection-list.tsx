@@ -1,13 +1,12 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListEntry } from "@/components/archive/list-entry";
 import { Button, type ButtonProps } from "@/components/form/button";
+import { VirtualList } from "@/components/layout/virtual-list";
 import { EmptyState } from "@/components/status/empty-state";
 import { ListSkeleton } from "@/components/status/list-skeleton";
 import { QueryContent } from "@/components/status/query-content";
-import { SCREEN_PADDING } from "@/constants/dimensions";
 import { createCollection } from "@/db/collection-repository";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { useCollections } from "@/hooks/collection/useCollections";
@@ -38,7 +37,7 @@ export function CollectionList(): ReactElement {
               actions={[createButton]}
             />
           ) : (
-            <FlashList
+            <VirtualList
               data={collections}
               keyExtractor={(collection) => collection.id}
               renderItem={({ item }) => (
@@ -46,8 +45,6 @@ export function CollectionList(): ReactElement {
                   <CollectionRow collection={item} onPress={() => openCollection(item.id)} />
                 </ListEntry>
               )}
-              maintainVisibleContentPosition={{ disabled: true }}
-              contentContainerStyle={SCREEN_PADDING}
               ListHeaderComponent={<Button {...createButton} variant="tonal" />}
             />
           )

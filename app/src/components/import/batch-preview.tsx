@@ -1,12 +1,12 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/form/button";
 import { Screen } from "@/components/layout/screen";
+import { VirtualList } from "@/components/layout/virtual-list";
 import { Notice } from "@/components/status/notice";
-import { SCREEN_PADDING, SPACING } from "@/constants/dimensions";
+import { SPACING } from "@/constants/dimensions";
 import { useAppNavigation } from "@/hooks/app/useAppNavigation";
 import { useLeaveConfirmation } from "@/hooks/app/useLeaveConfirmation";
 import type { EditResults } from "@/hooks/import/useImportSession";
@@ -66,14 +66,12 @@ export function BatchPreview({ results, onEdit, onOpenCandidate, onSave, onPickO
     );
   return (
     <Screen title={t("gpx.title")} onBack={navigation.goBack} footer={footer}>
-      <FlashList
+      <VirtualList
         data={filterBatchItems(items, filter)}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         renderItem={({ item }) => <BatchRow item={item} onEdit={onEdit} onOpenCandidate={onOpenCandidate} />}
         ListHeaderComponent={header}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={SCREEN_PADDING}
       />
     </Screen>
   );

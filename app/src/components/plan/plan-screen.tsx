@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -7,10 +6,11 @@ import { Text } from "@/components/display/text";
 import { Button } from "@/components/form/button";
 import { Chip } from "@/components/form/chip";
 import { Screen } from "@/components/layout/screen";
+import { VirtualList } from "@/components/layout/virtual-list";
 import { EmptyState } from "@/components/status/empty-state";
 import { ListSkeleton } from "@/components/status/list-skeleton";
 import { QueryContent } from "@/components/status/query-content";
-import { SCREEN_PADDING, SPACING } from "@/constants/dimensions";
+import { SPACING } from "@/constants/dimensions";
 import { useRoutes } from "@/hooks/plan/useRoutes";
 import type { ScreenProps } from "@/types/navigation";
 
@@ -34,12 +34,9 @@ export function PlanScreen({ navigation }: ScreenProps<"PlanHome">): ReactElemen
       <QueryContent query={routesQuery} skeleton={<ListSkeleton />}>
         {(routes) =>
           hasRoutes ? (
-            <FlashList
+            <VirtualList
               data={routes}
               keyExtractor={(route) => route.id}
-              // A new route is added at the top, where it has to come into view.
-              maintainVisibleContentPosition={{ disabled: true }}
-              contentContainerStyle={SCREEN_PADDING}
               ListHeaderComponent={
                 <Text role="heading" variant="label" style={styles.count}>
                   {t("plan.routeCount", { count: routes.length })}

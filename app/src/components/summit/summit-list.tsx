@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -6,8 +5,9 @@ import { StyleSheet, View } from "react-native";
 import { ChipRow } from "@/components/form/chip-row";
 import { SearchField } from "@/components/form/search-field";
 import { Panel } from "@/components/layout/panel";
+import { VirtualList } from "@/components/layout/virtual-list";
 import { EmptyState } from "@/components/status/empty-state";
-import { SCREEN_PADDING, SPACING } from "@/constants/dimensions";
+import { SPACING } from "@/constants/dimensions";
 import type { SummitLog } from "@/services/summit/summit-log";
 import { searchSummits, sortSummits, SUMMIT_ORDERS, type SummitOrder } from "@/utils/summit/summit-log";
 
@@ -28,14 +28,10 @@ export function SummitList({ log }: Props): ReactElement {
   const [searchText, setSearchText] = useState("");
   const sortedSummits = useMemo(() => sortSummits(summits, order, i18n.language), [summits, order, i18n.language]);
   return (
-    <FlashList
+    <VirtualList
       data={searchSummits(sortedSummits, searchText)}
       keyExtractor={(summit) => summit.id}
       renderItem={({ item }) => <SummitRow summit={item} />}
-      keyboardShouldPersistTaps="handled"
-      // By default the list would scroll after the first visible row when the order changes.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={SCREEN_PADDING}
       ListHeaderComponent={
         <View style={styles.header}>
           {/* A search hides the totals, so that its results are above the keyboard. */}
