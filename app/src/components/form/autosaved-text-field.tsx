@@ -10,7 +10,7 @@ type Props = AutosaveOptions & Pick<TextFieldProps, "label" | "placeholder" | "s
 /** A multi-line field for one text of a record. It has no Save button and no visible label. */
 export function AutosavedTextField({ recordId, storedText, writeText, ...fieldProps }: Props): ReactElement {
   const { t } = useTranslation();
-  const { text, hasFailed, changeText, saveText } = useAutosavedText({ recordId, storedText, writeText });
+  const { text, hasFailed, changeText, finishEditing } = useAutosavedText({ recordId, storedText, writeText });
   return (
     <TextField
       // iOS scrolls the screen to the caret only if the field itself does not scroll.
@@ -21,7 +21,7 @@ export function AutosavedTextField({ recordId, storedText, writeText, ...fieldPr
       value={text}
       error={hasFailed ? t("common.status.saveFailed") : undefined}
       onChangeText={changeText}
-      onBlur={saveText}
+      onBlur={finishEditing}
     />
   );
 }
