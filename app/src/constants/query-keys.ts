@@ -46,7 +46,7 @@ export const queryKeys = {
     date,
   ],
   hike: (hikeId: string) => [...records, "hike", hikeId],
-  track: (hikeId?: string, hasTrack?: boolean) => ["track", hikeId, hasTrack],
+  track: (hikeId: string) => ["track", hikeId],
   archivePages: (filter: ArchiveFilter) => [...records, "archivePages", filter],
   hikeTexts: [...records, "hikeTexts"],
   hikeYears: [...records, "hikeYears"],

@@ -106,10 +106,6 @@ export function saveEncodedTrack(db: Database, hikeId: string, encodedTrack: str
     .run();
 }
 
-export function hasTrack(db: Database, hikeId: string): boolean {
-  return db.select({ hikeId: tracks.hikeId }).from(tracks).where(eq(tracks.hikeId, hikeId)).get() !== undefined;
-}
-
 export function updateHike(db: Database, hikeId: string, changes: Partial<Pick<Hike, "name" | "notes">>): void {
   updateRecords(db, hikes, eq(hikes.id, hikeId), changes);
 }

@@ -9,16 +9,16 @@ import { useToast } from "@/hooks/app/useToast";
 import { useExportGpx } from "@/hooks/gpx/useExportGpx";
 import { useRecordMutation } from "@/hooks/records/useRecordMutation";
 import { deleteHike } from "@/services/hike/delete-hike";
-import type { HikeDetails } from "@/services/hike/hike-details";
 import { saveImportedRoute } from "@/services/plan/imported-route";
 import type { Track } from "@/types/geo";
+import type { Hike } from "@/types/records";
 
 interface Props {
-  details: HikeDetails;
+  hike: Hike;
   track: Track;
 }
 
-export function HikeActions({ details: { hike, hasTrack }, track }: Props): ReactElement {
+export function HikeActions({ hike, track }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const showToast = useToast();
@@ -57,7 +57,6 @@ export function HikeActions({ details: { hike, hasTrack }, track }: Props): Reac
             label: t("common.actions.exportGpx"),
             icon: "export-variant",
             variant: "tonal",
-            isDisabled: !hasTrack,
             isLoading: gpxExport.isPending,
             onPress: () => gpxExport.mutate({ hikeId: hike.id }),
           },
@@ -65,7 +64,7 @@ export function HikeActions({ details: { hike, hasTrack }, track }: Props): Reac
             label: t("hike.planAgain"),
             icon: "compass-outline",
             variant: "tonal",
-            isDisabled: !hasTrack || hike.distanceM === 0,
+            isDisabled: hike.distanceM === 0,
             isLoading: routeCreation.isPending,
             onPress: planAgain,
           },

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AutosavedTextField } from "@/components/form/autosaved-text-field";
@@ -11,8 +11,6 @@ import { updateHike } from "@/db/hike-repository";
 import { useZoneCheck } from "@/hooks/map-data/useZoneCheck";
 import type { HikeDetails } from "@/services/hike/hike-details";
 import type { Track } from "@/types/geo";
-import { createTrackOverlay } from "@/utils/map-style/line-overlays";
-import { locatePhotos } from "@/utils/photo/position";
 
 import { HikeActions } from "./hike-actions";
 import { HikeCollectionsPanel } from "./hike-collections-panel";
@@ -21,31 +19,28 @@ import { HikePhotosPanel } from "./hike-photos-panel";
 import { HikeSummitsPanel } from "./hike-summits-panel";
 import { HikeTrackViews } from "./hike-track-views";
 
-interface Props {
+export interface HikeContentProps {
   details: HikeDetails;
   track: Track;
   isReview: boolean;
 }
 
-export function HikeContent({ details, track, isReview }: Props): ReactElement {
+export function HikeContent({ details, track, isReview }: HikeContentProps): ReactElement {
   const { t } = useTranslation();
-  const { hike, hasTrack, ascents, collections } = details;
+  const { hike, ascents, photos, collections } = details;
   const zoneCheck = useZoneCheck(track, hike.localDate);
-  const trackOverlay = useMemo(() => createTrackOverlay(track), [track]);
-  const photos = useMemo(() => locatePhotos(details.photos, track), [details.photos, track]);
   const newSummits = ascents.filter((ascent) => ascent.isFirst).map((ascent) => ascent.summit);
 
   return (
     <ScrollContent>
       {isReview && newSummits.length > 0 && <SummitCelebration summits={newSummits} />}
       {isReview && newSummits.length === 0 && <Notice tone="success" title={t("hike.savedToArchive")} />}
-      {!hasTrack && <Notice tone="info" icon="cloud-download-outline" message={t("hike.trackMissing")} />}
-      <HikeTrackViews track={track} trackOverlay={trackOverlay} date={hike.localDate} photos={photos} ascents={ascents}>
+      <HikeTrackViews track={track} date={hike.localDate} photos={photos} ascents={ascents}>
         <HikeOverviewPanel hike={hike} />
       </HikeTrackViews>
       <ZoneWarnings check={zoneCheck} subject="hike" />
       <HikeSummitsPanel details={details} />
-      <HikePhotosPanel hikeId={hike.id} photos={photos} trackOverlay={trackOverlay} />
+      <HikePhotosPanel hikeId={hike.id} photos={photos} />
       <Panel title={t("hike.notes.title")}>
         <AutosavedTextField
           recordId={hike.id}
@@ -56,7 +51,7 @@ export function HikeContent({ details, track, isReview }: Props): ReactElement {
         />
       </Panel>
       <HikeCollectionsPanel hikeId={hike.id} collections={collections} />
-      <HikeActions details={details} track={track} />
+      <HikeActions hike={hike} track={track} />
     </ScrollContent>
   );
 }

@@ -3,24 +3,24 @@ import { useMemo, type ReactElement } from "react";
 import { MapHeader } from "@/components/map/map-header";
 import { OVERLAY_COLORS } from "@/constants/colors";
 import type { LatLon, Track } from "@/types/geo";
-import type { MapOverlay } from "@/types/map";
-import type { IsoDate } from "@/types/records";
+import type { IsoDate, Photo } from "@/types/records";
 import { fitPoints } from "@/utils/geo/camera";
 import { createDotOverlay, createScrubOverlay } from "@/utils/map-style/dot-overlay";
 import { createIconOverlay } from "@/utils/map-style/icon-overlay";
-import type { LocatedPhoto } from "@/utils/photo/position";
+import { createTrackOverlay } from "@/utils/map-style/line-overlays";
+import { locatePhotos } from "@/utils/photo/position";
 
 export interface HikeMapProps {
   track: Track;
-  trackOverlay: MapOverlay;
   date: IsoDate;
-  photos: LocatedPhoto[];
+  photos: Photo[];
   scrubbedPosition: LatLon | null;
 }
 
-export function HikeMap({ track, trackOverlay, date, photos, scrubbedPosition }: HikeMapProps): ReactElement {
+export function HikeMap({ track, date, photos, scrubbedPosition }: HikeMapProps): ReactElement {
   const points = useMemo(() => track.flat(), [track]);
   const camera = useMemo(() => fitPoints(points), [points]);
+  const trackOverlay = useMemo(() => createTrackOverlay(track), [track]);
   const endsOverlay = useMemo(
     () =>
       createDotOverlay("track-ends", [
@@ -29,14 +29,10 @@ export function HikeMap({ track, trackOverlay, date, photos, scrubbedPosition }:
       ]),
     [points],
   );
-  const photoOverlay = useMemo(
-    () =>
-      createIconOverlay(
-        "photo",
-        photos.flatMap((photo) => photo.position ?? []),
-      ),
-    [photos],
-  );
+  const photoOverlay = useMemo(() => {
+    const positions = locatePhotos(photos, track).filter((position) => position !== null);
+    return createIconOverlay("photo", positions);
+  }, [photos, track]);
   const scrubOverlay = useMemo(() => createScrubOverlay(scrubbedPosition), [scrubbedPosition]);
   return (
     <MapHeader

@@ -7,16 +7,14 @@ import { Panel } from "@/components/layout/panel";
 import { PhotoGrid } from "@/components/photo/photo-grid";
 import { ProgressBar } from "@/components/status/progress-bar";
 import { useAddPhotos } from "@/hooks/photo/useAddPhotos";
-import type { MapOverlay } from "@/types/map";
-import type { LocatedPhoto } from "@/utils/photo/position";
+import type { Photo } from "@/types/records";
 
 interface Props {
   hikeId: string;
-  photos: LocatedPhoto[];
-  trackOverlay: MapOverlay;
+  photos: Photo[];
 }
 
-export function HikePhotosPanel({ hikeId, photos, trackOverlay }: Props): ReactElement {
+export function HikePhotosPanel({ hikeId, photos }: Props): ReactElement {
   const { t } = useTranslation();
   const { takePhoto, pickPhotos, cancel, isAdding, progress } = useAddPhotos(hikeId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -34,7 +32,7 @@ export function HikePhotosPanel({ hikeId, photos, trackOverlay }: Props): ReactE
             }
       }
     >
-      {photos.length > 0 && <PhotoGrid photos={photos} trackOverlay={trackOverlay} />}
+      {photos.length > 0 && <PhotoGrid photos={photos} />}
       {photos.length === 0 && !progress && <Text variant="secondary">{t("photo.empty")}</Text>}
       {progress && (
         <>

@@ -10,7 +10,7 @@ import { useHikeDetails } from "@/hooks/hike/useHikeDetails";
 import { useHikeTrack } from "@/hooks/hike/useHikeTrack";
 import type { ScreenProps } from "@/types/navigation";
 
-import { HikeContent } from "./hike-content";
+import { HikeContent, type HikeContentProps } from "./hike-content";
 
 /** Hike Detail, and Hike Review, which follows a recording and adds the celebration and a Done button. */
 export function HikeScreen({ navigation, route }: ScreenProps<"HikeDetail" | "HikeReview">): ReactElement {
@@ -18,7 +18,6 @@ export function HikeScreen({ navigation, route }: ScreenProps<"HikeDetail" | "Hi
   const { hikeId } = route.params;
   const isReview = route.name === "HikeReview";
   const detailsQuery = useHikeDetails(hikeId);
-  const trackQuery = useHikeTrack(detailsQuery.data ?? null);
   return (
     <Screen
       title={t(isReview ? "hike.reviewTitle" : "hike.detailTitle")}
@@ -31,14 +30,22 @@ export function HikeScreen({ navigation, route }: ScreenProps<"HikeDetail" | "Hi
       <QueryContent query={detailsQuery} skeleton={<DetailSkeleton />}>
         {(details) =>
           details ? (
-            <QueryContent query={trackQuery} skeleton={<DetailSkeleton />}>
-              {(track) => <HikeContent key={hikeId} details={details} track={track} isReview={isReview} />}
-            </QueryContent>
+            <HikeTrackLoader key={hikeId} details={details} isReview={isReview} />
           ) : (
             <MissingRecord title={t("hike.missing")} />
           )
         }
       </QueryContent>
     </Screen>
+  );
+}
+
+/** Mounted only while the hike exists, so the track is read again if sync or a backup brings the hike back. */
+function HikeTrackLoader(props: Omit<HikeContentProps, "track">): ReactElement {
+  const trackQuery = useHikeTrack(props.details.hike.id);
+  return (
+    <QueryContent query={trackQuery} skeleton={<DetailSkeleton />}>
+      {(track) => <HikeContent {...props} track={track} />}
+    </QueryContent>
   );
 }

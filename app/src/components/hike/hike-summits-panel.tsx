@@ -17,15 +17,12 @@ interface Props {
   details: HikeDetails;
 }
 
-export function HikeSummitsPanel({
-  details: { hike, hasTrack, ascents, isDetectionPending },
-}: Props): ReactElement | null {
+export function HikeSummitsPanel({ details: { hike, ascents, isDetectionPending } }: Props): ReactElement {
   const { t } = useTranslation();
   const [isRestoreSheetOpen, setIsRestoreSheetOpen] = useState(false);
   const restoration = useRecordMutation(({ db }, ascentId: string) => confirmAscent(db, ascentId));
   const listedAscents = ascents.filter((ascent) => !ascent.deleted);
   const removedAscents = ascents.filter((ascent) => ascent.deleted);
-  if (!hasTrack && ascents.length === 0) return null;
 
   const restoreAction = {
     label: t("summit.removed.action", { count: removedAscents.length }),
@@ -40,7 +37,7 @@ export function HikeSummitsPanel({
           ))}
         </RowGroup>
       )}
-      {isDetectionPending && hasTrack && <PendingDetectionNotice hikeIds={[hike.id]} />}
+      {isDetectionPending && <PendingDetectionNotice hikeIds={[hike.id]} />}
       {!isDetectionPending && listedAscents.length === 0 && <Text variant="secondary">{t("summit.noneOnHike")}</Text>}
       {!isDetectionPending && <PeakDataAge hike={hike} />}
       {isRestoreSheetOpen && (

@@ -10,7 +10,6 @@ import { useCandidateSummits } from "@/hooks/import/useCandidateSummits";
 import type { ImportCandidate, ImportTarget } from "@/services/import/import-types";
 import type { LatLon, Track } from "@/types/geo";
 import { getToday } from "@/utils/date/local-date";
-import { createTrackOverlay } from "@/utils/map-style/line-overlays";
 
 import { CandidateNotices } from "./candidate-notices";
 import { CandidateSummits } from "./candidate-summits";
@@ -30,17 +29,10 @@ export function CandidateDetails({ candidate, track, target, children }: Props):
   const [scrubbedPosition, setScrubbedPosition] = useState<LatLon | null>(null);
   const summits = useCandidateSummits(candidate.id, track);
   const peaks = useMemo(() => summits?.items.filter((summit) => summit.confirmed).map(({ peak }) => peak), [summits]);
-  const trackOverlay = useMemo(() => createTrackOverlay(track), [track]);
   return (
     <ScrollContent>
       <CandidateNotices candidate={candidate} track={track} target={target} />
-      <HikeMap
-        track={track}
-        trackOverlay={trackOverlay}
-        date={getToday()}
-        photos={NO_PHOTOS}
-        scrubbedPosition={scrubbedPosition}
-      />
+      <HikeMap track={track} date={getToday()} photos={NO_PHOTOS} scrubbedPosition={scrubbedPosition} />
       {children}
       <Panel>
         <HikeStatistics statistics={candidate.statistics} />

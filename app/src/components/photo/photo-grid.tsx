@@ -6,24 +6,21 @@ import { Text } from "@/components/display/text";
 import { Touchable } from "@/components/form/touchable";
 import { DARK_COLORS } from "@/constants/colors";
 import { RADIUS, SPACING } from "@/constants/dimensions";
-import type { MapOverlay } from "@/types/map";
-import type { LocatedPhoto } from "@/utils/photo/position";
+import type { Photo } from "@/types/records";
 
 import { PhotoThumbnail } from "./photo-thumbnail";
 import { PhotoViewer } from "./photo-viewer";
 
 interface Props {
   /** Must not be empty. */
-  photos: LocatedPhoto[];
-  /** Drawn on the map that shows where a photo was taken. */
-  trackOverlay: MapOverlay;
+  photos: Photo[];
 }
 
 const COLUMN_COUNT = 3;
 const MAX_TILE_COUNT = 9;
 
 /** The first photos as tiles, each of which opens the viewer on all of them. */
-export function PhotoGrid({ photos, trackOverlay }: Props): ReactElement {
+export function PhotoGrid({ photos }: Props): ReactElement {
   const { t } = useTranslation();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   const hiddenCount = photos.length - MAX_TILE_COUNT;
@@ -45,12 +42,7 @@ export function PhotoGrid({ photos, trackOverlay }: Props): ReactElement {
         </Touchable>
       ))}
       {openIndex !== null && (
-        <PhotoViewer
-          photos={photos}
-          initialIndex={openIndex}
-          trackOverlay={trackOverlay}
-          onClose={() => setOpenIndex(null)}
-        />
+        <PhotoViewer photos={photos} initialIndex={openIndex} onClose={() => setOpenIndex(null)} />
       )}
     </View>
   );

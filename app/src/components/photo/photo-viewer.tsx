@@ -1,5 +1,5 @@
 import { StatusBar } from "expo-status-bar";
-import { useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ThemeProvider } from "react-native-paper";
@@ -14,26 +14,26 @@ import { DARK_THEME } from "@/constants/theme";
 import { updateCaption } from "@/db/photo-repository";
 import { useConfirmation } from "@/hooks/app/useConfirmation";
 import { useHikeDetails } from "@/hooks/hike/useHikeDetails";
+import { useHikeTrack } from "@/hooks/hike/useHikeTrack";
 import { useRecordMutation } from "@/hooks/records/useRecordMutation";
 import { useFormatter } from "@/hooks/settings/useFormatter";
 import { deletePhoto } from "@/services/photo/delete-photos";
 import type { LatLon } from "@/types/geo";
-import type { MapOverlay } from "@/types/map";
-import type { LocatedPhoto } from "@/utils/photo/position";
+import type { Photo } from "@/types/records";
+import { locatePhotos } from "@/utils/photo/position";
 
 import { PhotoMap } from "./photo-map";
 import { PhotoPager } from "./photo-pager";
 
 interface Props {
   /** Must not be empty. */
-  photos: LocatedPhoto[];
+  photos: Photo[];
   initialIndex: number;
-  trackOverlay: MapOverlay;
   onClose(): void;
 }
 
 /** Shows photos in full screen, always on the dark theme; open while it is mounted. */
-export function PhotoViewer({ photos, initialIndex, trackOverlay, onClose }: Props): ReactElement {
+export function PhotoViewer({ photos, initialIndex, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const insets = useSafeAreaInsets();
@@ -45,6 +45,8 @@ export function PhotoViewer({ photos, initialIndex, trackOverlay, onClose }: Pro
   const index = Math.min(pageIndex, photos.length - 1);
   const photo = photos[index];
   const timeZone = useHikeDetails(photo.hikeId).data?.hike.timeZone;
+  const track = useHikeTrack(photo.hikeId).data;
+  const [position] = useMemo(() => locatePhotos([photo], track ?? []), [photo, track]);
 
   function confirmDeletion(): void {
     requestConfirmation({
@@ -79,11 +81,11 @@ export function PhotoViewer({ photos, initialIndex, trackOverlay, onClose }: Pro
                   <Text variant="secondary">{formatter.formatDateTime(photo.takenAt, timeZone)}</Text>
                 )}
               </View>
-              {photo.position && (
+              {position && (
                 <IconButton
                   icon="map-marker-outline"
                   label={t("photo.showOnMap")}
-                  onPress={() => setMapPosition(photo.position)}
+                  onPress={() => setMapPosition(position)}
                 />
               )}
               <IconButton icon="trash-can-outline" label={t("photo.delete.action")} onPress={confirmDeletion} />
@@ -105,9 +107,7 @@ export function PhotoViewer({ photos, initialIndex, trackOverlay, onClose }: Pro
           </View>
         </ThemeProvider>
       </ModalLayer>
-      {mapPosition && (
-        <PhotoMap position={mapPosition} trackOverlay={trackOverlay} onClose={() => setMapPosition(null)} />
-      )}
+      {mapPosition && <PhotoMap position={mapPosition} track={track} onClose={() => setMapPosition(null)} />}
     </>
   );
 }

@@ -17,7 +17,6 @@ import type { SummitDetails } from "@/services/summit/summit-log";
 import { listPreviewLines } from "@/utils/hike/preview-lines";
 import { createIconOverlay } from "@/utils/map-style/icon-overlay";
 import { createTrackOverlay } from "@/utils/map-style/line-overlays";
-import { locatePhotos } from "@/utils/photo/position";
 
 import { AscentTimeline } from "./ascent-timeline";
 
@@ -64,7 +63,7 @@ export function SummitContent({ details: { summit, ascents, photos } }: Props): 
       )}
       {photos.length > 0 && (
         <Panel title={t("photo.title")}>
-          <PhotoGrid photos={locatePhotos(photos, [])} trackOverlay={trackOverlay} />
+          <PhotoGrid photos={photos} />
         </Panel>
       )}
       <Panel title={t("summit.note.title")}>

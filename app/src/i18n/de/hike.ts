@@ -7,7 +7,6 @@ export const hike: typeof en = {
   stats: { movingTime: "Gehzeit", totalTime: "Gesamtzeit", maxElevation: "Max. Höhe" },
   rename: "Tour umbenennen",
   notes: { title: "Notizen", placeholder: "Wetter, Begleitung, Tipps fürs nächste Mal …" },
-  trackMissing: "Der vollständige Track ist noch nicht auf diesem Telefon. Er kommt mit der nächsten Synchronisierung.",
   planAgain: "Noch einmal planen",
   delete: {
     action: "Tour löschen",

@@ -5,7 +5,6 @@ export const hike = {
   stats: { movingTime: "Moving time", totalTime: "Total time", maxElevation: "High point" },
   rename: "Rename hike",
   notes: { title: "Notes", placeholder: "Weather, company, what to remember next time…" },
-  trackMissing: "The full track is not on this phone yet. It arrives with the next sync.",
   planAgain: "Plan this again",
   delete: {
     action: "Delete hike",

@@ -1,6 +1,6 @@
 import { isHikeChecked, listAscentsOfHike } from "@/db/ascent-repository";
 import { listCollectionsOfHike } from "@/db/collection-repository";
-import { findHike, hasTrack } from "@/db/hike-repository";
+import { findHike } from "@/db/hike-repository";
 import { listPhotosOfHike } from "@/db/photo-repository";
 import type { HikeAscent } from "@/types/archive";
 import type { Database } from "@/types/database";
@@ -9,7 +9,6 @@ import type { Collection, Hike, Photo } from "@/types/records";
 /** Everything about one hike but its track, which is large and never changes. */
 export interface HikeDetails {
   hike: Hike;
-  hasTrack: boolean;
   ascents: HikeAscent[];
   isDetectionPending: boolean;
   photos: Photo[];
@@ -21,7 +20,6 @@ export function readHikeDetails(db: Database, hikeId: string): HikeDetails | nul
   if (!hike) return null;
   return {
     hike,
-    hasTrack: hasTrack(db, hikeId),
     ascents: listAscentsOfHike(db, hikeId),
     isDetectionPending: !isHikeChecked(db, hikeId),
     photos: listPhotosOfHike(db, hikeId),

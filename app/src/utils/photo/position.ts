@@ -8,12 +8,10 @@ const MAX_TIME_OFFSET_MS = 15 * MINUTE_MS;
 /** A gap whose ends are this close is a rest, so the position is known however long it lasted. */
 const MAX_REST_DISTANCE_M = 100;
 
-export type LocatedPhoto = Photo & { position: LatLon | null };
-
 type TimedPoint = TrackPoint & { t: number };
 
-/** Gives each photo its EXIF position, or else the position of `track` at the time of the photo. */
-export function locatePhotos(photos: Photo[], track: Track): LocatedPhoto[] {
+/** For each photo its EXIF position, or else the position of `track` at its time, or else null. */
+export function locatePhotos(photos: Photo[], track: Track): (LatLon | null)[] {
   if (photos.length === 0) return [];
   const segments = track.map((segment) => segment.filter((point): point is TimedPoint => point.t !== null));
   const segmentStarts = new Set(segments.map((segment) => segment[0]));
@@ -30,9 +28,8 @@ export function locatePhotos(photos: Photo[], track: Track): LocatedPhoto[] {
     return segmentEnd ? { lat: segmentEnd.lat, lon: segmentEnd.lon } : null;
   }
 
-  return photos.map((photo) => {
-    const { lat, lon, takenAt } = photo;
-    if (lat !== null && lon !== null) return { ...photo, position: { lat, lon } };
-    return { ...photo, position: takenAt === null ? null : findPositionAtTime(takenAt) };
+  return photos.map(({ lat, lon, takenAt }) => {
+    if (lat !== null && lon !== null) return { lat, lon };
+    return takenAt === null ? null : findPositionAtTime(takenAt);
   });
 }

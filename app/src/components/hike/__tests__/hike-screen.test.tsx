@@ -4,7 +4,6 @@ import { AppState } from "react-native";
 
 import { findHike, updateHike } from "@/db/hike-repository";
 import { findRoute } from "@/db/route-repository";
-import { tracks } from "@/db/schema/hikes";
 import { deleteHike } from "@/services/hike/delete-hike";
 import { publishRecordEdit } from "@/services/record-changes";
 import { readSummitLog } from "@/services/summit/summit-log";
@@ -38,6 +37,11 @@ async function renderReview() {
 
 function typeNotes(text) {
   fireEvent.changeText(screen.getByLabelText("Notes"), text);
+}
+
+async function receiveNotes(notes) {
+  updateHike(db, hike.id, { notes });
+  await act(() => publishRecordEdit(context));
 }
 
 async function pressButton(name) {
@@ -78,12 +82,34 @@ describe("notes", () => {
   it("follow an edit from another device instead of overwriting it", async () => {
     await renderReview();
 
-    updateHike(db, hike.id, { notes: "From the tablet" });
-    await act(() => publishRecordEdit(context));
+    await receiveNotes("From the tablet");
     await screen.findByDisplayValue("From the tablet");
     await screen.unmountAsync();
 
     expect(findHike(db, hike.id).notes).toBe("From the tablet");
+  });
+
+  it("keep an edit that arrives from another device while the user types", async () => {
+    await renderReview();
+    typeNotes("Saw an ibex");
+
+    await receiveNotes("From the tablet");
+    await screen.findByDisplayValue(/From the tablet/);
+    await screen.unmountAsync();
+
+    expect(findHike(db, hike.id).notes).toBe("From the tablet\nSaw an ibex");
+  });
+
+  it("keep the saved part of the typed text when sync replaces it", async () => {
+    await renderReview();
+    typeNotes("Saw an ibex");
+    await waitFor(() => expect(findHike(db, hike.id).notes).toBe("Saw an ibex"), RENDER_TIMEOUT);
+
+    await receiveNotes("From the tablet");
+    await screen.findByDisplayValue(/From the tablet/);
+    await screen.unmountAsync();
+
+    expect(findHike(db, hike.id).notes).toBe("From the tablet\nSaw an ibex");
   });
 });
 
@@ -128,14 +154,6 @@ it("opens a new route along the track on Plan this again", async () => {
   await waitFor(() => expect(onNavigate).toHaveBeenCalled());
   const { routeId } = onNavigate.mock.calls[0][0].params;
   expect(findRoute(db, routeId)).toMatchObject({ name: hike.name, distanceM: expect.closeTo(2000, 0) });
-});
-
-it("shows a hike whose track has not arrived, without export", async () => {
-  db.delete(tracks).run();
-
-  await renderReview();
-
-  expect(screen.getByRole("button", { name: "Export GPX" })).toBeDisabled();
 });
 
 it("says so when the open hike is deleted elsewhere", async () => {

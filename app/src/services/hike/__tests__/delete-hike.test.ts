@@ -1,5 +1,5 @@
 import { createCollection, listCollectionSummaries } from "@/db/collection-repository";
-import { hasTrack } from "@/db/hike-repository";
+import { findTrack } from "@/db/hike-repository";
 import { hikes, photos } from "@/db/schema/hikes";
 import { ascents } from "@/db/schema/summits";
 import { findSummit, updateSummitNote } from "@/db/summit-repository";
@@ -26,7 +26,7 @@ beforeEach(async () => {
 it("deletes the track", async () => {
   await deleteHike(context, hike.id);
 
-  expect(hasTrack(db, hike.id)).toBe(false);
+  expect(findTrack(db, hike.id)).toBeNull();
 });
 
 it("deletes the photo files of this hike only", async () => {

@@ -11,12 +11,12 @@ const TRACK = [
 ];
 
 function findDistanceAt(timeS, track = TRACK) {
-  const [{ position }] = locatePhotos([{ lat: null, lon: null, takenAt: START_TIME + timeS * 1000 }], track);
+  const [position] = locatePhotos([{ lat: null, lon: null, takenAt: START_TIME + timeS * 1000 }], track);
   return position && Math.round(calculateDistance(ORIGIN, position));
 }
 
 it("prefers the EXIF position to the time", () => {
-  const [{ position }] = locatePhotos([{ lat: 46, lon: 8, takenAt: START_TIME }], TRACK);
+  const [position] = locatePhotos([{ lat: 46, lon: 8, takenAt: START_TIME }], TRACK);
 
   expect(position).toEqual({ lat: 46, lon: 8 });
 });
