@@ -19,6 +19,9 @@ const VARIANTS = {
 
 type VariantName = keyof typeof VARIANTS;
 
+/** Text that a phone does not scale. */
+const FIXED_SIZE_TEXT = "[role=tab] *, svg *, [data-testid=map-caption] *";
+
 /** Time for a new size or theme to be laid out, and for images to decode. */
 const LAYOUT_DELAY_MS = 250;
 
@@ -61,7 +64,7 @@ async function setLocale(page: Page, locale: string): Promise<void> {
 /** A browser has no system text size, so a style sheet scales the inline sizes of the text variants. */
 async function setFontScale(page: Page, fontScale: number): Promise<void> {
   const createRule = (property: string, size: number): string =>
-    `[style*="Inter"][style*="${property}: ${size}px"]:not([role=tab] *) { ${property}: ${size * fontScale}px !important; }`;
+    `[style*="Inter"][style*="${property}: ${size}px"]:not(${FIXED_SIZE_TEXT}) { ${property}: ${size * fontScale}px !important; }`;
   const rules = Object.values(TEXT_VARIANTS).flatMap((variant) => [
     createRule("font-size", variant.fontSize),
     "lineHeight" in variant ? createRule("line-height", variant.lineHeight) : "",

@@ -43,6 +43,6 @@ export function SegmentedControl<Value extends string>({
 const styles = StyleSheet.create({
   control: { flexDirection: "row", borderRadius: RADIUS },
   option: { flex: 1, minHeight: SIZE.touchTarget, padding: SPACING.xs },
-  indicator: { flexGrow: 1, justifyContent: "center", borderRadius: RADIUS },
+  indicator: { flexGrow: 1, justifyContent: "center", paddingHorizontal: SPACING.xs, borderRadius: RADIUS },
   label: { textAlign: "center" },
 });

@@ -19,7 +19,7 @@ export function MapCaption({ viewport }: Props): ReactElement {
   const formatter = useFormatter();
   const scaleBar = viewport && calculateScaleBar(viewport, SIZE.scaleBar, formatter);
   return (
-    <View style={styles.caption}>
+    <View testID="map-caption" style={styles.caption}>
       {scaleBar && (
         <View accessible role="img" aria-label={t("map.scaleLabel", { distance: scaleBar.label })} style={styles.scale}>
           <View style={[styles.bar, { width: scaleBar.width }]} />

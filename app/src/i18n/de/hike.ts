@@ -4,7 +4,7 @@ export const hike: typeof en = {
   detailTitle: "Tour",
   reviewTitle: "Rückblick",
   savedToArchive: "Im Archiv gespeichert",
-  stats: { movingTime: "Gehzeit", totalTime: "Gesamtzeit", maxElevation: "Max. Höhe" },
+  stats: { movingTime: "Gehzeit", totalTime: "Dauer", maxElevation: "Max. Höhe" },
   rename: "Tour umbenennen",
   notes: { title: "Notizen", placeholder: "Wetter, Begleitung, Tipps fürs nächste Mal …" },
   planAgain: "Noch einmal planen",
