@@ -28,7 +28,7 @@ export const queryKeys = {
   reports: (searchText: string) => ["reports", searchText],
   candidateTrack: (candidateId: string) => ["candidateTrack", candidateId],
   candidateSummits: (candidateId: string) => [...mapData, "candidateSummits", candidateId],
-  exportableHikeCount: [...records, "exportableHikeCount"],
+  hikeCount: [...records, "hikeCount"],
 
   offline,
   offlineAreas: [...offline, "areas"],

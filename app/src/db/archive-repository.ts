@@ -68,6 +68,12 @@ export function listHikeSummaries(
   }));
 }
 
+/** Earliest first. */
+export function listHikeTitles(db: Database): Pick<HikeSummary, "id" | "name" | "localDate">[] {
+  const { id, name, localDate, startedAt } = hikes;
+  return db.select({ id, name, localDate }).from(hikes).where(IS_ARCHIVED_HIKE).orderBy(localDate, startedAt).all();
+}
+
 export function sumHikes(db: Database, selection: HikeSelection): HikeTotals {
   const [totals] = db.select(HIKE_TOTALS_COLUMNS).from(hikes).where(createCondition(selection)).all();
   return totals;

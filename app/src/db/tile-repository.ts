@@ -1,6 +1,7 @@
 import { eq, inArray, notExists, sql, sum } from "drizzle-orm";
 
 import type { Database } from "@/types/database";
+import { splitIntoBatches } from "@/utils/array/arrays";
 
 import { areaTiles, tiles } from "./schema/offline";
 
@@ -15,7 +16,7 @@ export function listTileRows(db: Database): TileRow[] {
 
 export function saveTileRows(db: Database, rows: TileRow[]): void {
   const set = { sizeBytes: sql`excluded.size_bytes`, dataVersion: sql`excluded.data_version` };
-  for (const batch of splitIntoBatches(rows)) {
+  for (const batch of splitIntoBatches(rows, ROWS_PER_INSERT)) {
     db.insert(tiles).values(batch).onConflictDoUpdate({ target: tiles.key, set }).run();
   }
 }
@@ -25,7 +26,8 @@ export function deleteTileRows(db: Database, tileKeys: string[]): void {
 }
 
 export function addTileReferences(db: Database, areaId: string, tileKeys: string[]): void {
-  for (const batch of splitIntoBatches(tileKeys.map((tileKey) => ({ areaId, tileKey })))) {
+  const references = tileKeys.map((tileKey) => ({ areaId, tileKey }));
+  for (const batch of splitIntoBatches(references, ROWS_PER_INSERT)) {
     db.insert(areaTiles).values(batch).onConflictDoNothing().run();
   }
 }
@@ -50,10 +52,4 @@ export function sumTileSizesByArea(db: Database): Map<string, number> {
 export function sumTileSizes(db: Database): number {
   const sizeBytes = sum(tiles.sizeBytes).mapWith(Number);
   return db.select({ sizeBytes }).from(tiles).get()?.sizeBytes ?? 0;
-}
-
-function splitIntoBatches<Row>(rows: Row[]): Row[][] {
-  return Array.from({ length: Math.ceil(rows.length / ROWS_PER_INSERT) }, (_, index) =>
-    rows.slice(index * ROWS_PER_INSERT, (index + 1) * ROWS_PER_INSERT),
-  );
 }

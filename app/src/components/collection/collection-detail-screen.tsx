@@ -20,14 +20,14 @@ import { CollectionDialog } from "./collection-dialog";
 export function CollectionDetailScreen({ navigation, route }: ScreenProps<"CollectionDetail">): ReactElement {
   const { t } = useTranslation();
   const { collectionId } = route.params;
-  const requestConfirmation = useConfirmation();
+  const askConfirmation = useConfirmation();
   const detailsQuery = useCollectionDetails(collectionId);
   const deletion = useRecordMutation(({ db }) => deleteCollection(db, collectionId));
   const [isEditing, setIsEditing] = useState(false);
   const collection = detailsQuery.data?.collection;
 
   function confirmDeletion(): void {
-    requestConfirmation({
+    askConfirmation({
       title: t("collection.delete.title"),
       message: t("collection.delete.message"),
       confirmLabel: t("common.actions.delete"),

@@ -22,7 +22,7 @@ export function HikeActions({ hike, track }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const showToast = useToast();
-  const requestConfirmation = useConfirmation();
+  const askConfirmation = useConfirmation();
   const gpxExport = useExportGpx();
   const routeCreation = useRecordMutation(saveImportedRoute);
   const deletion = useRecordMutation(deleteHike);
@@ -40,7 +40,7 @@ export function HikeActions({ hike, track }: Props): ReactElement {
   }
 
   function confirmDeletion(): void {
-    requestConfirmation({
+    askConfirmation({
       title: t("hike.delete.title"),
       message: t("hike.delete.message", { name: hike.name }),
       confirmLabel: t("common.actions.delete"),

@@ -24,7 +24,7 @@ export function HikeAscentRow({ hike, ascent }: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
-  const requestConfirmation = useConfirmation();
+  const askConfirmation = useConfirmation();
   const confirmation = useRecordMutation(({ db }) => confirmAscent(db, ascent.id));
   const removal = useRecordMutation(({ db }) => removeAscent(db, ascent.id));
   const { summit } = ascent;
@@ -51,7 +51,7 @@ export function HikeAscentRow({ hike, ascent }: Props): ReactElement {
   }
 
   function confirmRemoval(): void {
-    requestConfirmation({
+    askConfirmation({
       title: t("summit.remove.title", { name }),
       message: t("summit.remove.message"),
       confirmLabel: t("summit.remove.confirm"),

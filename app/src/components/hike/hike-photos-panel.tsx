@@ -16,14 +16,14 @@ interface Props {
 
 export function HikePhotosPanel({ hikeId, photos }: Props): ReactElement {
   const { t } = useTranslation();
-  const { takePhoto, pickPhotos, cancel, isAdding, progress } = useAddPhotos(hikeId);
+  const { takePhoto, pickPhotos, cancelAdding, isAdding, progress } = useAddPhotos(hikeId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <Panel
       title={t("photo.title")}
       action={
         progress
-          ? { label: t("common.actions.cancel"), onPress: cancel }
+          ? { label: t("common.actions.cancel"), onPress: cancelAdding }
           : {
               label: t("photo.add"),
               icon: "camera-plus-outline",

@@ -37,7 +37,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: Props): ReactElem
   const { t } = useTranslation();
   const formatter = useFormatter();
   const insets = useSafeAreaInsets();
-  const requestConfirmation = useConfirmation();
+  const askConfirmation = useConfirmation();
   const deletion = useRecordMutation(deletePhoto);
   const [pageIndex, setPageIndex] = useState(initialIndex);
   const [mapPosition, setMapPosition] = useState<LatLon | null>(null);
@@ -49,7 +49,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: Props): ReactElem
   const [position] = useMemo(() => locatePhotos([photo], track ?? []), [photo, track]);
 
   function confirmDeletion(): void {
-    requestConfirmation({
+    askConfirmation({
       title: t("photo.delete.title"),
       message: t("photo.delete.message"),
       confirmLabel: t("common.actions.delete"),

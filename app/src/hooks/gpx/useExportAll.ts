@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { queryKeys } from "@/constants/query-keys";
-import { listExportableHikes } from "@/db/export-repository";
+import { sumHikes } from "@/db/archive-repository";
 import { useCancellableTask } from "@/hooks/app/useCancellableTask";
 import { useServiceContext } from "@/hooks/app/useServiceContext";
 import { useToast } from "@/hooks/app/useToast";
@@ -21,15 +21,13 @@ export function useExportAll(): ExportAll {
   const context = useServiceContext();
   const showToast = useToast();
   const { t } = useTranslation();
-  const hikeCount = useRecordQuery(queryKeys.exportableHikeCount, (db) => listExportableHikes(db).length).data ?? 0;
+  const hikeCount = useRecordQuery(queryKeys.hikeCount, (db) => sumHikes(db, {}).hikeCount).data ?? 0;
   const { fraction, runTask, cancelTask } = useCancellableTask();
 
   async function startExport(): Promise<void> {
     try {
-      const archive = await runTask((signal, onProgress) => createHikeArchive(context, signal, onProgress));
-      if (!archive) return;
-      await context.platform.sharing.shareFile(archive.zipPath, "zip");
-      if (archive.missingCount > 0) showToast(t("gpx.export.missing", { count: archive.missingCount }));
+      const zipPath = await runTask((signal, onProgress) => createHikeArchive(context, signal, onProgress));
+      if (zipPath) await context.platform.sharing.shareFile(zipPath, "zip");
     } catch {
       showToast(t("gpx.export.failed"));
     }

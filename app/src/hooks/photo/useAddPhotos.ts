@@ -11,7 +11,7 @@ interface AddPhotosActions {
   takePhoto(): void;
   pickPhotos(): void;
   /** Skips the photos that are not stored yet. */
-  cancel(): void;
+  cancelAdding(): void;
   isAdding: boolean;
   /** Null until the user has chosen the photos. */
   progress: PhotoProgress | null;
@@ -22,13 +22,13 @@ export function useAddPhotos(hikeId: string): AddPhotosActions {
   const { t } = useTranslation();
   const context = useServiceContext();
   const showToast = useToast();
-  const requestConfirmation = useConfirmation();
+  const askConfirmation = useConfirmation();
   const abortControllerRef = useRef<AbortController>(null);
   const [progress, setProgress] = useState<PhotoProgress | null>(null);
   const { photoPicker, systemSettings } = context.platform;
 
   function explainCameraPermission(): void {
-    requestConfirmation({
+    askConfirmation({
       title: t("photo.cameraDenied.title"),
       message: t("photo.cameraDenied.message"),
       confirmLabel: t("common.actions.openSettings"),
@@ -51,7 +51,7 @@ export function useAddPhotos(hikeId: string): AddPhotosActions {
   return {
     takePhoto: () => mutate("camera"),
     pickPhotos: () => mutate("library"),
-    cancel: () => abortControllerRef.current?.abort(),
+    cancelAdding: () => abortControllerRef.current?.abort(),
     isAdding: isPending,
     progress,
   };

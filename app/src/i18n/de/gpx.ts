@@ -147,7 +147,5 @@ export const gpx: typeof en = {
     nothing: "Noch keine Touren zum Exportieren",
     progress: "Touren werden exportiert",
     failed: "Export fehlgeschlagen. Prüfe den freien Speicherplatz und versuche es erneut.",
-    missing_one: "{{count}} Tour fehlt, weil ihr Track noch nicht synchronisiert ist.",
-    missing_other: "{{count}} Touren fehlen, weil ihre Tracks noch nicht synchronisiert sind.",
   },
 };

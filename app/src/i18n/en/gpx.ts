@@ -126,7 +126,5 @@ export const gpx = {
     nothing: "No hikes to export yet",
     progress: "Exporting your hikes",
     failed: "Could not export. Check that the phone has free storage, then try again.",
-    missing_one: "{{count}} hike was left out because its track has not synced yet.",
-    missing_other: "{{count}} hikes were left out because their tracks have not synced yet.",
   },
 };

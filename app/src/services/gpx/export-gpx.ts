@@ -1,27 +1,16 @@
-import { listExportableHikes } from "@/db/export-repository";
+import { listHikeTitles } from "@/db/archive-repository";
 import { findHike, findTrack } from "@/db/hike-repository";
 import { findRoute } from "@/db/route-repository";
 import type { ServiceContext } from "@/services/context";
-import { deleteTemporaryDirectory, getTemporaryDirectory } from "@/services/files/temporary-files";
+import { packZip } from "@/services/files/pack-zip";
+import { getTemporaryDirectory } from "@/services/files/temporary-files";
 import type { Database } from "@/types/database";
 import type { Hike } from "@/types/records";
-import { getToday } from "@/utils/date/local-date";
 import { createFileStem, createUniqueFileStems } from "@/utils/files/file-names";
 import { writeGpx } from "@/utils/gpx/write-gpx";
 import { createRandomId } from "@/utils/record/ids";
-import { createProgressReporter } from "@/utils/task/progress";
-
-/** The share of the progress that writing the GPX files takes; compressing them takes the rest. */
-const WRITING_SHARE = 0.8;
 
 export type ExportSubject = { hikeId: string } | { routeId: string };
-
-export interface HikeArchive {
-  /** In the cache. */
-  zipPath: string;
-  /** Hikes that were left out because sync has not delivered their track yet. */
-  missingCount: number;
-}
 
 /** Opens the share sheet for a hike or a planned route as a GPX file. */
 export async function exportGpx({ db, platform }: ServiceContext, subject: ExportSubject): Promise<void> {
@@ -32,37 +21,22 @@ export async function exportGpx({ db, platform }: ServiceContext, subject: Expor
   await platform.sharing.shareFile(path, "gpx");
 }
 
-/** Writes every completed hike to a zip, one at a time. Rejects if `signal` is aborted. */
-export async function createHikeArchive(
+/** Writes every completed hike to a zip and returns its path in the cache. Rejects if `signal` is aborted. */
+export function createHikeArchive(
   context: ServiceContext,
   signal: AbortSignal,
   onProgress: (fraction: number) => void,
-): Promise<HikeArchive> {
-  const { cache, zip } = context.platform;
-  const exportId = createRandomId();
-  const entryDirectory = `${getTemporaryDirectory(exportId)}/entries`;
-  const zipPath = `${getTemporaryDirectory(exportId)}/Cairnbook-GPX-${getToday()}.zip`;
-  const reportProgress = createProgressReporter(signal, onProgress);
-  const hikes = listExportableHikes(context.db);
-  const stems = createUniqueFileStems(hikes.map(createHikeTitle));
-  let missingCount = 0;
-  try {
+): Promise<string> {
+  return packZip(context, { label: "GPX", signal, onProgress }, async ({ writeEntry, reportProgress }) => {
+    const hikes = listHikeTitles(context.db);
+    const stems = createUniqueFileStems(hikes.map(createHikeTitle));
     for (const [index, hike] of hikes.entries()) {
-      await reportProgress((index / hikes.length) * WRITING_SHARE);
+      await reportProgress(index / hikes.length);
+      // Sync may have deleted the hike since the listing.
       const file = createHikeFile(context.db, hike.id);
-      if (file) await cache.writeFile(`${entryDirectory}/${stems[index]}.gpx`, file.text);
-      else missingCount++;
+      if (file) await writeEntry(`${stems[index]}.gpx`, file.text);
     }
-    await zip.createZip(entryDirectory, zipPath, {
-      signal,
-      onProgress: (fraction) => onProgress(WRITING_SHARE + fraction * (1 - WRITING_SHARE)),
-    });
-    await cache.deleteDirectory(entryDirectory);
-    return { zipPath, missingCount };
-  } catch (error) {
-    await deleteTemporaryDirectory(context, exportId);
-    throw error;
-  }
+  });
 }
 
 function createHikeFile(db: Database, hikeId: string): { title: string; text: string } | null {

@@ -1,8 +1,8 @@
 import { fetchDataVersion } from "@/api/tiles";
-import { STORAGE_RESERVE_BYTES } from "@/constants/limits";
 import { findAreaRow, listAreaRows, updateAreaRow, type AreaRow } from "@/db/offline-area-repository";
 import { addTileReferences, listTileRows, saveTileRows } from "@/db/tile-repository";
 import type { ServiceContext } from "@/services/context";
+import { checkStorageReserve } from "@/services/files/storage-reserve";
 import { isDownloaded } from "@/utils/offline/area-bounds";
 import { getTileKey, listAreaTiles, listConnectedGraphTiles, type LayerTile } from "@/utils/offline/area-tiles";
 import { getStagedTilePath, getStagingDirectory, getTilePath } from "@/utils/offline/tile-paths";
@@ -95,9 +95,7 @@ async function stageTiles(context: ServiceContext, download: Download, tiles: La
   const reportProgress = createProgressReporter(signal, onProgress);
 
   await fetchTiles(context, missingTiles, signal, async (tile, bytes) => {
-    if ((await documents.getFreeBytes()) - bytes.length < STORAGE_RESERVE_BYTES) {
-      throw new Error(`Storing the tile would leave fewer than ${STORAGE_RESERVE_BYTES} free bytes.`);
-    }
+    await checkStorageReserve(context, bytes.length);
     await documents.writeFile(getStagedTilePath(area.id, getTileKey(tile)), bytes);
     stagedCount++;
     await reportProgress((TILE_PROGRESS_SHARE * stagedCount) / tiles.length);

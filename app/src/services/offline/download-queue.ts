@@ -38,6 +38,9 @@ export async function abortDownload({ store }: ServiceContext, areaId: string): 
   await download.completion;
 }
 
+/** For background work, which rejects only if a write fails. The periodic job or the next launch repeats it. */
+export function ignoreStorageError(): void {}
+
 /** Refreshes every screen that shows offline areas. */
 export function publishAreaChange({ queryClient }: ServiceContext): void {
   void queryClient.invalidateQueries({ queryKey: queryKeys.offline });

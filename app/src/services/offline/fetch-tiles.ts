@@ -1,13 +1,10 @@
-import pLimit from "p-limit";
-
 import { ApiError } from "@/api/request";
 import { fetchTile } from "@/api/tiles";
 import { checkConnection } from "@/services/connection/connection-state";
 import type { ServiceContext } from "@/services/context";
 import type { LayerTile } from "@/utils/offline/area-tiles";
+import { runTransfers } from "@/utils/task/concurrency";
 
-/** Android allows five requests per host and iOS six; one stays free for health checks and routing. */
-const MAX_CONCURRENT_REQUESTS = 4;
 const MAX_ATTEMPT_COUNT = 3;
 
 /** Passes each of `tiles` to `onTile`. After a failure no request starts, and it rejects once all calls have ended. */
@@ -17,19 +14,7 @@ export async function fetchTiles(
   signal: AbortSignal,
   onTile: (tile: LayerTile, bytes: Uint8Array) => Promise<void> | void,
 ): Promise<void> {
-  const errors: unknown[] = [];
-  async function processTile(tile: LayerTile): Promise<void> {
-    if (errors.length > 0) return;
-    try {
-      await onTile(tile, await fetchTileWithRetries(context, tile, signal));
-    } catch (error) {
-      errors.push(error);
-    }
-  }
-
-  const limit = pLimit(MAX_CONCURRENT_REQUESTS);
-  await Promise.all(tiles.map((tile) => limit(processTile, tile)));
-  if (errors.length > 0) throw errors[0];
+  await runTransfers(tiles, async (tile) => onTile(tile, await fetchTileWithRetries(context, tile, signal)));
 }
 
 async function fetchTileWithRetries(

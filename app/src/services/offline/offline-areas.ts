@@ -14,7 +14,13 @@ import type { NewOfflineArea, OfflineArea } from "@/types/offline";
 import { exceedsAreaLimit, isDownloaded } from "@/utils/offline/area-bounds";
 
 import { listUncheckedCells } from "./area-cells";
-import { abortDownload, activeDownloadAtom, processDownloadQueue, publishAreaChange } from "./download-queue";
+import {
+  abortDownload,
+  activeDownloadAtom,
+  ignoreStorageError,
+  processDownloadQueue,
+  publishAreaChange,
+} from "./download-queue";
 import { deleteUnusedTiles } from "./tile-store";
 
 export const STALE_AGE_DAYS = 90;
@@ -38,14 +44,14 @@ export function listOfflineAreas(context: ServiceContext): OfflineArea[] {
 export function addOfflineArea(context: ServiceContext, area: NewOfflineArea): string {
   if (exceedsAreaLimit(area.bbox)) throw new RangeError("area.bbox exceeds the square of MAX_OFFLINE_SQUARE_SIDE_M.");
   const areaId = insertArea(context.db, area);
-  void processDownloadQueue(context);
+  processDownloadQueue(context).catch(ignoreStorageError);
   return areaId;
 }
 
 /** Queues an update, or the continuation of a failed download. */
 export function updateOfflineArea(context: ServiceContext, areaId: string): void {
   updateAreaRow(context.db, areaId, { status: "queued", failure: null, requestedAt: Date.now() });
-  void processDownloadQueue(context);
+  processDownloadQueue(context).catch(ignoreStorageError);
 }
 
 /** Cancelling a first download deletes the area; cancelling an update keeps its stored data. */

@@ -5,7 +5,7 @@ import type { ServiceContext } from "@/services/context";
 import { isInBackground, subscribeToForeground } from "@/services/foreground";
 
 import { pruneCachedCells, retryUncheckedCells } from "./area-cells";
-import { processDownloadQueue, publishAreaChange } from "./download-queue";
+import { ignoreStorageError, processDownloadQueue, publishAreaChange } from "./download-queue";
 import { deleteUnusedTiles } from "./tile-store";
 
 const RETRY_INTERVAL_MS = 5 * MINUTE_MS;
@@ -13,11 +13,11 @@ const RETRY_INTERVAL_MS = 5 * MINUTE_MS;
 /** Completes unfinished downloads at launch, when the server becomes reachable, in the foreground, and periodically. */
 export function startOfflineDownloads(context: ServiceContext): () => void {
   function resumeIfOnline(): void {
-    if (context.store.get(isOnlineAtom) && !isInBackground()) void resumeDownloads(context);
+    if (context.store.get(isOnlineAtom) && !isInBackground()) resumeDownloads(context).catch(ignoreStorageError);
   }
 
-  void cleanUpStorage(context);
-  void resumeDownloads(context);
+  cleanUpStorage(context).catch(ignoreStorageError);
+  resumeDownloads(context).catch(ignoreStorageError);
   const timer = setInterval(resumeIfOnline, RETRY_INTERVAL_MS);
   const unsubscribeConnection = context.store.sub(isOnlineAtom, resumeIfOnline);
   const unsubscribeForeground = subscribeToForeground(resumeIfOnline);

@@ -12,8 +12,9 @@ import {
   STAGING_DIRECTORY,
   TILES_DIRECTORY,
 } from "@/utils/offline/tile-paths";
+import { yieldToEventLoop } from "@/utils/task/progress";
 
-/** Deleting a file blocks the JavaScript thread, so the screens get a turn after this many. */
+/** Deleting a file blocks the JavaScript thread, so the deletion yields after this many. */
 const DELETION_BATCH_SIZE = 100;
 
 const mutexAtom = atom(() => pLimit(1));
@@ -87,6 +88,6 @@ async function deleteUnreferencedTiles({ db, platform: { documents } }: ServiceC
   for (let tileKeys = listNextBatch(); tileKeys.length > 0; tileKeys = listNextBatch()) {
     for (const key of tileKeys) await documents.deleteFile(getTilePath(key));
     deleteTileRows(db, tileKeys);
-    await new Promise((resolve) => setTimeout(resolve));
+    await yieldToEventLoop();
   }
 }

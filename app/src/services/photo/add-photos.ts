@@ -61,7 +61,8 @@ export async function recoverInterruptedPhotos(context: ServiceContext): Promise
 }
 
 export function startPhotoRecovery(context: ServiceContext): () => void {
-  void recoverInterruptedPhotos(context);
+  // A picker that fails here has no photo to deliver.
+  recoverInterruptedPhotos(context).catch(() => undefined);
   return () => undefined;
 }
 

@@ -1,9 +1,11 @@
 import { atom } from "jotai/vanilla";
+import pLimit from "p-limit";
 
 import { listUncheckedHikeIds, markHikeChecked, saveDetectedSummits } from "@/db/ascent-repository";
 import { findHike, findTrack } from "@/db/hike-repository";
 import type { ServiceContext } from "@/services/context";
 import { publishRecordEdit } from "@/services/record-changes";
+import { yieldToEventLoop } from "@/utils/task/progress";
 
 import { findTrackSummits } from "./track-summits";
 
@@ -13,26 +15,25 @@ const BATCH_SIZE = 20;
 /** The hikes whose last detection was incomplete. Only `retryDeferredHikes` attempts them again. */
 export const deferredHikeIdsAtom = atom<ReadonlySet<string>>(new Set<string>());
 
-const lastRunAtom = atom({ completion: Promise.resolve() });
+const mutexAtom = atom(() => pLimit(1));
 
 /** Detects and saves the summits of each pending hike that is not deferred. Calls run one after another. */
 export function detectPendingSummits(context: ServiceContext): Promise<void> {
-  const completion = context.store.get(lastRunAtom).completion.then(() => processPendingHikes(context));
-  context.store.set(lastRunAtom, { completion: completion.catch(() => undefined) });
-  return completion;
+  return context.store.get(mutexAtom)(processPendingHikes, context);
 }
 
-export async function retryDeferredHikes(context: ServiceContext): Promise<void> {
-  await context.store.get(lastRunAtom).completion;
-  context.store.set(deferredHikeIdsAtom, new Set());
-  await detectPendingSummits(context);
+export function retryDeferredHikes(context: ServiceContext): Promise<void> {
+  return context.store.get(mutexAtom)(() => {
+    context.store.set(deferredHikeIdsAtom, new Set());
+    return processPendingHikes(context);
+  });
 }
 
 async function processPendingHikes(context: ServiceContext): Promise<void> {
   for (let hikeIds = listNextBatch(context); hikeIds.length > 0; hikeIds = listNextBatch(context)) {
     for (const hikeId of hikeIds) {
       // Lets the screens respond between the hikes of a large import.
-      await new Promise((resolve) => setTimeout(resolve));
+      await yieldToEventLoop();
       const isComplete = await checkHike(context, hikeId).catch(() => false);
       if (!isComplete) context.store.set(deferredHikeIdsAtom, (deferredIds) => new Set(deferredIds).add(hikeId));
     }

@@ -28,3 +28,8 @@ export function concatenateBytes(chunks: Uint8Array[]): Uint8Array<ArrayBuffer> 
   }
   return bytes;
 }
+
+export function splitIntoBatches<Item>(items: Item[], batchSize: number): Item[][] {
+  const batchCount = Math.ceil(items.length / batchSize);
+  return Array.from({ length: batchCount }, (_, index) => items.slice(index * batchSize, (index + 1) * batchSize));
+}

@@ -12,11 +12,15 @@ export function createProgressReporter(signal: AbortSignal, onProgress: (fractio
   return async (fraction) => {
     if (performance.now() - lastReportTime >= REPORT_INTERVAL_MS) {
       onProgress(fraction);
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       lastReportTime = performance.now();
     }
     throwIfAborted(signal);
   };
+}
+
+export function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 /** React Native's AbortSignal lacks the method of this name. */

@@ -1,7 +1,7 @@
 import { gzipSync, zipSync } from "fflate";
 
 import { MAX_GPX_SIZE_BYTES } from "@/constants/limits";
-import { listExportableHikes } from "@/db/export-repository";
+import { listHikeTitles } from "@/db/archive-repository";
 import { findHike, findTrack } from "@/db/hike-repository";
 import { findRoute } from "@/db/route-repository";
 import { TEMPORARY_ROOT_DIRECTORY } from "@/services/files/temporary-files";
@@ -55,7 +55,7 @@ async function saveFirstRecord() {
 }
 
 function listHikeNames() {
-  return listExportableHikes(context.db).map((hike) => hike.name);
+  return listHikeTitles(context.db).map((hike) => hike.name);
 }
 
 function listErrorCodes(results) {
