@@ -132,11 +132,11 @@ test("an area whose restrictions are not checked", async ({ page }) => {
   await openOfflineAreas(page);
   await chooseArea(page, PLACES.lake);
   await pressButton(page, "Download");
-  await listAreaCards(page, "Ready").waitFor();
+  await listAreaCards(page, "Incomplete").waitFor();
   await captureScreen(page, "offline-areas-unchecked");
 
   await setAirplaneMode(page, true);
-  await listAreaCards(page, "Ready").click();
+  await listAreaCards(page, "Incomplete").click();
   await pressButton(page, "Update");
   await captureScreen(page, "offline-area-waiting");
 });

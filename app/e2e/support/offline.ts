@@ -44,7 +44,10 @@ export async function chooseArea(page: Page, position: LatLon, zoom = 13): Promi
   await page.getByRole("group", { name: /^Approx. size: \d/ }).waitFor();
 }
 
-export function listAreaCards(page: Page, status: "Queued" | "Downloading" | "Ready" | "Failed" | "Stale"): Locator {
+export function listAreaCards(
+  page: Page,
+  status: "Queued" | "Downloading" | "Ready" | "Incomplete" | "Failed" | "Stale",
+): Locator {
   return page.getByRole("button").filter({ has: page.getByText(status, { exact: true }) });
 }
 

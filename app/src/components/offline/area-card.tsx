@@ -11,7 +11,7 @@ import { SIZE, SPACING } from "@/constants/dimensions";
 import { useFormatter } from "@/hooks/settings/useFormatter";
 import type { OfflineArea } from "@/types/offline";
 
-import { STATUS_APPEARANCES } from "./area-appearance";
+import { getDisplayedStatus, STATUS_APPEARANCES } from "./area-appearance";
 import { AreaNotices } from "./area-notices";
 import { formatAreaSummary } from "./area-texts";
 
@@ -23,6 +23,7 @@ interface Props {
 export function AreaCard({ area, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
+  const status = getDisplayedStatus(area);
   return (
     <Panel style={styles.card}>
       <Touchable style={styles.summary} onPress={() => onPress()}>
@@ -31,8 +32,8 @@ export function AreaCard({ area, onPress }: Props): ReactElement {
             {area.name}
           </Text>
           <View style={styles.lastLine}>
-            <Badge {...STATUS_APPEARANCES[area.status]} label={t(`offline.status.${area.status}`)} />
-            <Text variant="secondary">{formatAreaSummary(formatter, area)}</Text>
+            <Badge {...STATUS_APPEARANCES[status]} label={t(`offline.status.${status}`)} />
+            <Text variant="secondary">{formatAreaSummary(area, formatter)}</Text>
           </View>
         </View>
         <Icon name="chevron-right" color="outline" />

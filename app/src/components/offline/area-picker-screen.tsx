@@ -41,7 +41,7 @@ export function AreaPickerScreen({ navigation }: ScreenProps<"OfflineAreaPicker"
             <Text variant="secondary" color={isTooLarge ? "error" : undefined} style={styles.hint}>
               {t(isTooLarge ? "offline.picker.tooLarge" : "offline.picker.hint")}
             </Text>
-            {visibleBounds && <Text variant="secondaryStrong">{formatExtent(formatter, visibleBounds).text}</Text>}
+            {visibleBounds && <Text variant="secondaryStrong">{formatExtent(visibleBounds, formatter).text}</Text>}
           </View>
           <Button
             icon="download"

@@ -67,7 +67,7 @@ export function AreaSheet({ area, onClose }: Props): ReactElement {
       <StatGrid
         stats={[
           { label: t("offline.stats.size"), measure: formatter.formatFileSize(date ? area.sizeBytes : null) },
-          { label: t("offline.stats.extent"), measure: formatExtent(formatter, area.bbox) },
+          { label: t("offline.stats.extent"), measure: formatExtent(area.bbox, formatter) },
           { label: t("offline.stats.date"), measure: date ? createMeasure(date, "") : MISSING_MEASURE },
         ]}
       />

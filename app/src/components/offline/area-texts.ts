@@ -5,7 +5,7 @@ import { createMeasure, type Formatter, type Measure } from "@/utils/format/form
 import { calculateExtent } from "@/utils/offline/area-bounds";
 
 /** Width by height: "7 × 10 km". */
-export function formatExtent(formatter: Formatter, bbox: BoundingBox): Measure {
+export function formatExtent(bbox: BoundingBox, formatter: Formatter): Measure {
   const { widthM, heightM } = calculateExtent(bbox);
   const [width, height] = [formatter.convertDistance(widthM), formatter.convertDistance(heightM)];
   const decimals = Math.min(width.value, height.value) < 2 ? 1 : 0;
@@ -14,7 +14,7 @@ export function formatExtent(formatter: Formatter, bbox: BoundingBox): Measure {
 }
 
 /** The size and date of a downloaded area, else its extent. */
-export function formatAreaSummary(formatter: Formatter, { bbox, sizeBytes, downloadedAt }: OfflineArea): string {
-  if (downloadedAt === null) return formatExtent(formatter, bbox).text;
+export function formatAreaSummary({ bbox, sizeBytes, downloadedAt }: OfflineArea, formatter: Formatter): string {
+  if (downloadedAt === null) return formatExtent(bbox, formatter).text;
   return `${formatter.formatFileSize(sizeBytes).text} · ${formatter.formatDate(toLocalDate(downloadedAt))}`;
 }

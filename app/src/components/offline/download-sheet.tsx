@@ -59,7 +59,7 @@ export function DownloadSheet({ bbox, name, onQueued, onClose }: Props): ReactEl
       <StatGrid
         stats={[
           { label: t("offline.stats.estimate"), measure: formatter.formatFileSize(estimate.sizeBytes) },
-          { label: t("offline.stats.extent"), measure: formatExtent(formatter, bbox) },
+          { label: t("offline.stats.extent"), measure: formatExtent(bbox, formatter) },
           { label: t("offline.stats.free"), measure: formatter.formatFileSize(estimate.freeBytes) },
         ]}
       />

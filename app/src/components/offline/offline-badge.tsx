@@ -6,7 +6,7 @@ import { useOfflineAreas } from "@/hooks/offline/useOfflineAreas";
 import type { PreviewLine } from "@/types/geo";
 import { findCoveringArea, isDownloaded } from "@/utils/offline/area-bounds";
 
-import { STATUS_APPEARANCES } from "./area-appearance";
+import { getDisplayedStatus, STATUS_APPEARANCES } from "./area-appearance";
 
 interface Props {
   line: PreviewLine;
@@ -16,5 +16,6 @@ interface Props {
 export function OfflineBadge({ line }: Props): ReactElement | null {
   const { t } = useTranslation();
   const area = findCoveringArea(useOfflineAreas().data ?? [], line);
-  return area && isDownloaded(area) ? <Badge {...STATUS_APPEARANCES.ready} label={t("offline.route.badge")} /> : null;
+  if (!area || !isDownloaded(area)) return null;
+  return <Badge {...STATUS_APPEARANCES[getDisplayedStatus(area)]} label={t("offline.route.badge")} />;
 }

@@ -7,7 +7,7 @@ import { SPACING } from "@/constants/dimensions";
 import { useFormatter } from "@/hooks/settings/useFormatter";
 import type { OfflineArea } from "@/types/offline";
 
-import { STATUS_APPEARANCES } from "./area-appearance";
+import { getDisplayedStatus, STATUS_APPEARANCES } from "./area-appearance";
 import { formatAreaSummary } from "./area-texts";
 
 interface Props {
@@ -23,15 +23,16 @@ export function RouteAreaRow({ area, onPress }: Props): ReactElement {
 
   function selectDescription(): string {
     if (area.failure) return t(`offline.failure.${area.failure}.title`);
-    return area.hasAllZones ? formatAreaSummary(formatter, area) : t("zones.check.unchecked");
+    if (!area.hasAllZones) return t("zones.check.unchecked");
+    return area.hasAllPois ? formatAreaSummary(area, formatter) : t("map.status.poisUnchecked");
   }
 
-  const { icon, tone } = STATUS_APPEARANCES[area.status];
+  const { icon, tone } = STATUS_APPEARANCES[getDisplayedStatus(area)];
   return (
     <View style={styles.row}>
       <ListRow
         icon={icon}
-        tone={area.status === "ready" && !area.hasAllZones ? "warning" : tone}
+        tone={tone}
         title={t(area.downloadedAt === null ? "offline.route.failed" : "offline.route.available")}
         description={selectDescription()}
         onPress={onPress}

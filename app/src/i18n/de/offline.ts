@@ -23,6 +23,7 @@ export const offline: typeof en = {
     queued: "Wartet",
     downloading: "Wird geladen",
     ready: "Bereit",
+    incomplete: "Unvollständig",
     failed: "Fehlgeschlagen",
     stale: "Veraltet",
   },

@@ -16,7 +16,14 @@ export const offline = {
   uncheckedMessage: "A source could not be reached. Cairnbook tries again while you are online.",
   checkingMessage: "Checking again…",
   peakDataAge: "Peaks as of {{date}}",
-  status: { queued: "Queued", downloading: "Downloading", ready: "Ready", failed: "Failed", stale: "Stale" },
+  status: {
+    queued: "Queued",
+    downloading: "Downloading",
+    ready: "Ready",
+    incomplete: "Incomplete",
+    failed: "Failed",
+    stale: "Stale",
+  },
   stats: {
     estimate: "Approx. size",
     size: "Size",

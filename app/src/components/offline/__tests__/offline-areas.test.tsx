@@ -38,6 +38,15 @@ it("says when the restrictions of an area were not checked", async () => {
   expect(await screen.findByText("Restrictions not checked")).toBeOnTheScreen();
 });
 
+it.each(["zones", "pois"])("does not call an area without its %s ready", async (dataset) => {
+  context.server.setHandler(`/${dataset}`, () => ({ [dataset]: [], sourceStatuses: UNAVAILABLE_SOURCES }));
+  await downloadArea(context);
+
+  await renderScreen(context, OfflineAreasScreen);
+
+  expect(await screen.findByText("Incomplete")).toBeOnTheScreen();
+});
+
 it("updates a stale area", async () => {
   updateAreaRow(context.db, await downloadArea(context), { downloadedAt: Date.now() - 91 * DAY_MS });
   await renderScreen(context, OfflineAreasScreen);
