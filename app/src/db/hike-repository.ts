@@ -123,6 +123,14 @@ export function eraseHike(db: Database, hikeId: string): void {
   deleteTrack(db, hikeId);
 }
 
+/** Leaves no tombstone, so it is only for a hike that sync and backups have never held. */
+export function deleteHikeRows(db: Database, hikeId: string): void {
+  db.transaction((tx) => {
+    tx.delete(photos).where(eq(photos.hikeId, hikeId)).run();
+    tx.delete(hikes).where(eq(hikes.id, hikeId)).run();
+  });
+}
+
 /** Also makes summit detection pending, in case the hike comes back through sync or a backup. */
 export function deleteTrack(db: Database, hikeId: string): void {
   db.delete(tracks).where(eq(tracks.hikeId, hikeId)).run();

@@ -3,7 +3,7 @@ import { findHike, saveCompletedHike } from "@/db/hike-repository";
 import { deleteRecording, insertRecording, listRecordedPoints } from "@/db/recording-repository";
 import { i18next } from "@/i18n";
 import type { ServiceContext } from "@/services/context";
-import { deleteHike } from "@/services/hike/delete-hike";
+import { deleteUnfinishedHike } from "@/services/hike/delete-hike";
 import { createRandomId } from "@/utils/record/ids";
 import { getAlertId, type RecordingAlert } from "@/utils/recording/alerts";
 import { splitIntoSegments } from "@/utils/recording/live-track";
@@ -89,7 +89,7 @@ export function finishRecording(context: ServiceContext): string {
 
 /** Deletes the recording with its hike and photos. */
 export async function discardRecording(context: ServiceContext): Promise<void> {
-  await deleteHike(context, getRecording(context).hikeId);
+  await deleteUnfinishedHike(context, getRecording(context).hikeId);
   deleteRecording(context.db);
   closeRecording(context);
 }
