@@ -18,6 +18,12 @@ export interface HikeSelection {
   rowIds?: number[];
 }
 
+export interface HikeText {
+  rowId: number;
+  /** The hike's name, notes and summit names. */
+  text: string;
+}
+
 /** A set of thousands of SQLite's integer row ids is several times faster to test than one of UUIDs. */
 const HIKE_ROW_ID = sql<number>`${hikes}.rowid`;
 
@@ -90,8 +96,7 @@ export function listHikeYears(db: Database): number[] {
     .map((row) => row.year);
 }
 
-/** The name, notes and summit names of each hike, as one text. */
-export function listHikeTexts(db: Database): { rowId: number; text: string }[] {
+export function listHikeTexts(db: Database): HikeText[] {
   const summitNamesQuery = db
     .select({ names: sql`coalesce(group_concat(${summits.name}, ' '), '')` })
     .from(ascents)

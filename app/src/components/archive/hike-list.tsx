@@ -9,9 +9,11 @@ import { EmptyState } from "@/components/status/empty-state";
 import { ListSkeleton } from "@/components/status/list-skeleton";
 import { QueryContent } from "@/components/status/query-content";
 import { SPACING } from "@/constants/dimensions";
+import { useServiceContext } from "@/hooks/app/useServiceContext";
 import { useArchivePages } from "@/hooks/archive/useArchivePages";
 import { useHikeYears } from "@/hooks/archive/useHikeYears";
 import { useFormatter } from "@/hooks/settings/useFormatter";
+import { prefetchSearchTexts } from "@/services/archive/archive-pages";
 import type { ArchiveFilter, HikeSummary } from "@/types/archive";
 
 import { ArchiveTotalsPanel } from "./archive-totals-panel";
@@ -28,6 +30,7 @@ const NO_FILTER: ArchiveFilter = { searchText: "", year: null };
 /** All hikes by month, below a search field and a year filter. */
 export function HikeList({ hasTotals, renderRow }: Props): ReactElement {
   const { t } = useTranslation();
+  const context = useServiceContext();
   const formatter = useFormatter();
   const [filter, setFilter] = useState(NO_FILTER);
   const years = useHikeYears().data;
@@ -71,6 +74,7 @@ export function HikeList({ hasTotals, renderRow }: Props): ReactElement {
                   label={t("archive.search")}
                   value={filter.searchText}
                   onChangeText={(searchText) => setFilter({ ...filter, searchText })}
+                  onFocus={() => void prefetchSearchTexts(context)}
                 />
                 <ChipRow
                   label={t("archive.year")}

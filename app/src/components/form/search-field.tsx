@@ -15,10 +15,11 @@ interface Props {
   value: string;
   maxLength?: number;
   onChangeText(text: string): void;
+  onFocus?(): void;
   onSubmit?(): void;
 }
 
-export function SearchField({ label, value, maxLength, onChangeText, onSubmit }: Props): ReactElement {
+export function SearchField({ label, value, maxLength, onChangeText, onFocus, onSubmit }: Props): ReactElement {
   const { t } = useTranslation();
   const { colors, dark } = useAppTheme();
   return (
@@ -35,6 +36,7 @@ export function SearchField({ label, value, maxLength, onChangeText, onSubmit }:
         value={value}
         maxLength={maxLength}
         onChangeText={onChangeText}
+        onFocus={onFocus}
         onSubmitEditing={() => onSubmit?.()}
         style={[styles.input, { color: colors.onSurface }]}
       />

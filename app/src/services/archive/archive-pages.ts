@@ -1,7 +1,10 @@
+import type { FetchQueryOptions } from "@tanstack/react-query";
+
 import { queryKeys } from "@/constants/query-keys";
-import { listHikeSummaries, listHikeTexts, sumHikes, type HikeSelection } from "@/db/archive-repository";
+import { listHikeSummaries, listHikeTexts, sumHikes, type HikeSelection, type HikeText } from "@/db/archive-repository";
 import type { ServiceContext } from "@/services/context";
 import type { ArchiveFilter, HikeSummary, HikeTotals } from "@/types/archive";
+import type { Database } from "@/types/database";
 import { containsAllTerms, normalizeSearchText, parseSearchTerms } from "@/utils/archive/search";
 
 const PAGE_SIZE = 30;
@@ -28,13 +31,22 @@ export async function loadArchivePage(
   };
 }
 
-/** SQLite cannot ignore accents, so the texts are normalized here and cached until the next edit or sync. */
+/** Prepares the next search, so that its first key press is as fast as the later ones. */
+export function prefetchSearchTexts({ db, queryClient }: ServiceContext): Promise<void> {
+  return queryClient.prefetchQuery(createSearchTextsQuery(db));
+}
+
 async function searchHikes({ db, queryClient }: ServiceContext, terms: string[]): Promise<number[]> {
-  const hikeTexts = await queryClient.fetchQuery({
+  const hikeTexts = await queryClient.fetchQuery(createSearchTextsQuery(db));
+  return hikeTexts.filter(({ text }) => containsAllTerms(text, terms)).map(({ rowId }) => rowId);
+}
+
+/** SQLite cannot ignore accents, so the texts are normalized here and cached until the next edit or sync. */
+function createSearchTextsQuery(db: Database): FetchQueryOptions<HikeText[]> {
+  return {
     queryKey: queryKeys.hikeTexts,
     queryFn: () => listHikeTexts(db).map(({ rowId, text }) => ({ rowId, text: normalizeSearchText(text) })),
     staleTime: Infinity,
     structuralSharing: false,
-  });
-  return hikeTexts.filter(({ text }) => containsAllTerms(text, terms)).map(({ rowId }) => rowId);
+  };
 }

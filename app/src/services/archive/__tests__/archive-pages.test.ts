@@ -10,7 +10,7 @@ import { createPoint } from "@/test/fixtures/geo";
 import { saveAscent, saveHike, savePhotoRecord } from "@/test/fixtures/hikes";
 import { createPoi } from "@/test/fixtures/map-data";
 
-import { loadArchivePage } from "../archive-pages";
+import { loadArchivePage, prefetchSearchTexts } from "../archive-pages";
 
 let context;
 beforeEach(async () => (context = await createTestContext()));
@@ -102,4 +102,14 @@ describe("search", () => {
 
     expect(await listNames({ searchText: "heron" })).toEqual(["Lake walk"]);
   });
+});
+
+it("searches the prefetched texts without reading them again", async () => {
+  const hike = saveHike(context.db, { notes: "Ibex" });
+  await prefetchSearchTexts(context);
+  updateHike(context.db, hike.id, { notes: "Not published yet" });
+
+  const { hikes } = await loadArchivePage(context, { searchText: "ibex", year: null });
+
+  expect(hikes).toMatchObject([{ id: hike.id }]);
 });
