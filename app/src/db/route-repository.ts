@@ -38,6 +38,12 @@ export function refreshRestrictionHits(db: Database, routeId: string, restrictio
 export function deleteRoute(db: Database, routeId: string): void {
   eraseRecords(db, plannedRoutes, eq(plannedRoutes.id, routeId), {
     name: "",
+    plannedDate: "1970-01-01",
+    createdAt: 0,
+    distanceM: 0,
+    ascentM: null,
+    descentM: null,
+    estDurationMin: 0,
     waypoints: [],
     geometry: [],
     previewLine: [],
