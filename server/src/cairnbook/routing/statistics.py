@@ -8,7 +8,7 @@ from cairnbook.arrays import BoolArray, FloatArray, IntArray, concatenate_ranges
 from cairnbook.routing.grades import MIN_ALPINE_GRADE
 from cairnbook.routing.schemas import ChallengeReason, ChallengingSegment
 
-ASCENT_HYSTERESIS_M = 5
+ASCENT_HYSTERESIS_M = 5.0
 MIN_CHALLENGE_LENGTH_M = 50
 STEEP_GRADIENT = math.tan(math.radians(30))
 
