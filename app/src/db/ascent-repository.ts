@@ -14,6 +14,8 @@ import { ascents, summitChecks, summits } from "./schema/summits";
 import { IS_CONFIRMED_ASCENT, IS_HIKE_OF_ASCENT } from "./summit-repository";
 import { deleteRecords, eraseRecords, insertDerivedRecord, isNotDeleted, saveRecord } from "./synced-records";
 
+export const ERASED_ASCENT = { summitId: NIL_ID, reachedAt: 0, confirmed: false };
+
 /** The hikes whose summit detection is pending, latest first. */
 export function listUncheckedHikeIds(db: Database): string[] {
   return db
@@ -95,11 +97,12 @@ export function removeAscent(db: Database, ascentId: string): void {
 }
 
 export function eraseAscentsOfHike(db: Database, hikeId: string): void {
-  eraseRecords(db, ascents, eq(ascents.hikeId, hikeId), { summitId: NIL_ID, reachedAt: 0, confirmed: false });
+  eraseRecords(db, ascents, eq(ascents.hikeId, hikeId), ERASED_ASCENT);
 }
 
-function isAscentErased(db: Database, ascentId: string): boolean {
-  return db.select().from(ascents).where(eq(ascents.id, ascentId)).get()?.summitId === NIL_ID;
+/** True for an ascent that was deleted with its hike, and false for one that the user has removed. */
+export function isAscentErased(db: Database, ascentId: string): boolean {
+  return db.select().from(ascents).where(eq(ascents.id, ascentId)).get()?.summitId === ERASED_ASCENT.summitId;
 }
 
 function findFirstAscentId(db: Database, summitId: string): string | undefined {

@@ -9,7 +9,8 @@ import { hasAttachments } from "@/utils/sync/attachment-files";
 
 import { isShareable, RECORD_TYPES, TABLES_BY_TYPE } from "./entry-repository";
 
-interface LocatedKey extends RecordKey {
+export interface LocatedKey extends RecordKey {
+  deleted: boolean;
   /** The record file that holds the cloud's current copy. */
   fileName: string | null;
 }
@@ -57,7 +58,11 @@ function listKeys(
   return types.flatMap((type) => {
     const table = TABLES_BY_TYPE[type];
     return db
-      .select({ id: sql<string>`${table.id}`, fileName: cloudRecords.fileName })
+      .select({
+        id: sql<string>`${table.id}`,
+        deleted: sql`${table.deleted}`.mapWith(Boolean),
+        fileName: cloudRecords.fileName,
+      })
       .from(table)
       .leftJoin(cloudRecords, and(eq(cloudRecords.type, type), eq(cloudRecords.id, table.id)))
       .leftJoin(cloudAttachments, and(eq(cloudAttachments.type, type), eq(cloudAttachments.id, table.id)))

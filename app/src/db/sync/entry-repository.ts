@@ -44,9 +44,15 @@ export function isShareable(type: RecordType): SQL | undefined {
 }
 
 export function listShareableKeys(db: Database): RecordKey[] {
-  return RECORD_TYPES.flatMap((type) => {
-    const table = TABLES_BY_TYPE[type];
-    const rows = db.select({ id: table.id }).from(table).where(isShareable(type)).all();
-    return rows.map(({ id }) => ({ type, id: String(id) }));
-  });
+  return RECORD_TYPES.flatMap((type) => listIds(db, type, isShareable(type)).map((id) => ({ type, id })));
+}
+
+export function listTombstoneIds(db: Database): string[] {
+  return RECORD_TYPES.flatMap((type) => listIds(db, type, eq(TABLES_BY_TYPE[type].deleted, true)));
+}
+
+function listIds(db: Database, type: RecordType, condition: SQL | undefined): string[] {
+  const table = TABLES_BY_TYPE[type];
+  const rows = db.select({ id: table.id }).from(table).where(condition).all();
+  return rows.map(({ id }) => String(id));
 }

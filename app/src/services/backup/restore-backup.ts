@@ -1,4 +1,6 @@
+import { isAscentErased } from "@/db/ascent-repository";
 import { getDeviceId } from "@/db/device-repository";
+import { findHike } from "@/db/hike-repository";
 import { findEntry } from "@/db/sync/entry-repository";
 import type { ServiceContext } from "@/services/context";
 import { deleteObsoletePhotoFiles } from "@/services/photo/delete-photos";
@@ -48,7 +50,12 @@ export async function restoreBackup(
 /** Returns `entry` unchanged unless it is a record that this device has deleted. */
 function stampAfterTombstone<Entry extends RecordEntry>(db: Database, entry: Entry): Entry {
   const localRecord = findEntry(db, getRecordKey(entry))?.record;
-  if (entry.record.deleted || !localRecord?.deleted) return entry;
+  // An ascent returns only with its hike, and as it was, so that a removal before or after the backup persists.
+  const isRestorable =
+    entry.type === "ascent"
+      ? isAscentErased(db, entry.record.id) && findHike(db, entry.record.hikeId) !== null
+      : !entry.record.deleted;
+  if (!isRestorable || !localRecord?.deleted) return entry;
   const stamp = { updatedAt: Math.max(localRecord.updatedAt + 1, Date.now()), updatedBy: getDeviceId(db) };
   return { ...entry, record: { ...entry.record, ...stamp } };
 }

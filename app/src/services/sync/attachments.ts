@@ -1,8 +1,10 @@
 /** Moves attachments between this device and the files of the cloud or of a backup. */
 import { findEncodedTrack, saveEncodedTrack } from "@/db/hike-repository";
 import type { ServiceContext } from "@/services/context";
+import { checkStorageReserve } from "@/services/files/storage-reserve";
 import { deletePhotoFiles } from "@/services/photo/delete-photos";
 import type { RecordEntry, RecordKey } from "@/types/sync";
+import { sumValues } from "@/utils/array/arrays";
 import { decodeTrackFile, getTrackPath, isCompleteJpeg, listAttachmentPaths } from "@/utils/sync/attachment-files";
 import { encodeJsonFile } from "@/utils/sync/json-file";
 import { getRecordKey } from "@/utils/sync/record-entries";
@@ -40,11 +42,12 @@ export async function mergeWithAttachments(
   return entry.type === "hike" ? mergeHike(context, entry, readFile) : mergePhoto(context, entry, readFile);
 }
 
-async function mergeHike({ db }: ServiceContext, entry: RecordEntry, readFile: FileReader): Promise<MergeOutcome> {
+async function mergeHike(context: ServiceContext, entry: RecordEntry, readFile: FileReader): Promise<MergeOutcome> {
   const bytes = await readFile(getTrackPath(entry.record.id));
   const encodedTrack = bytes && decodeTrackFile(bytes);
   if (!encodedTrack) return "needsAttachments";
-  return db.transaction((tx) => {
+  await checkStorageReserve(context, encodedTrack.length);
+  return context.db.transaction((tx) => {
     const outcome = mergeRecord(tx, entry, { areAttachmentsLoaded: true });
     if (outcome === "added") saveEncodedTrack(tx, entry.record.id, encodedTrack);
     return outcome;
@@ -54,6 +57,8 @@ async function mergeHike({ db }: ServiceContext, entry: RecordEntry, readFile: F
 async function mergePhoto(context: ServiceContext, entry: RecordEntry, readFile: FileReader): Promise<MergeOutcome> {
   const attachments = await readAttachments(getRecordKey(entry), readFile);
   if (!attachments?.every(({ bytes }) => isCompleteJpeg(bytes))) return "needsAttachments";
+  const sizeBytes = sumValues(attachments, ({ bytes }) => bytes.length);
+  await checkStorageReserve(context, sizeBytes);
   for (const { path, bytes } of attachments) await context.platform.documents.writeFile(path, bytes);
   const outcome = context.db.transaction((tx) => mergeRecord(tx, entry, { areAttachmentsLoaded: true }));
   // The user may have deleted the hike while the files were loading.

@@ -1,14 +1,15 @@
+import { TRANSFER_BATCH_SIZE } from "@/constants/sync";
 import { HOUR_MS } from "@/constants/time";
 import { clearPendingEntry, findCloudRecord, listPendingKeys } from "@/db/sync/cloud-index-repository";
 import { publishRecordEdit } from "@/services/record-changes";
 import type { RecordKey } from "@/types/sync";
-import { splitIntoBatches } from "@/utils/sync/batches";
+import { splitIntoBatches } from "@/utils/array/arrays";
+import { runTransfers } from "@/utils/task/concurrency";
 
 import { writeRequest, type AttachmentRequest } from "./attachment-requests";
 import { mergeWithAttachments } from "./attachments";
 import { isChange, isPending, type MergeOutcome } from "./merge";
 import type { SyncSession } from "./sync-session";
-import { runTransfers, TRANSFER_BATCH_SIZE } from "./transfer-pool";
 
 /** A requested attachment is tried again after this time, in case the user has restored it in the cloud. */
 const RETRY_INTERVAL_MS = HOUR_MS;
@@ -30,7 +31,7 @@ export async function downloadPendingRecords(session: SyncSession, requests: Att
   for (const batch of batches) {
     try {
       await runTransfers(batch, async (key) => {
-        await session.yieldToScreen();
+        await session.yieldIfDue();
         session.onProgress({ direction: "download", doneCount: outcomes.length, totalCount: keys.length });
         outcomes.push(await downloadRecord(session, key, requestedIds.has(key.id)));
       });

@@ -4,7 +4,7 @@ import { ERASED_PHOTO, listPhotosOfHike } from "@/db/photo-repository";
 import { findEntry, saveEntry, TABLES_BY_TYPE } from "@/db/sync/entry-repository";
 import { advanceStamp } from "@/db/synced-records";
 import type { Database } from "@/types/database";
-import type { Hike } from "@/types/records";
+import type { Hike, Photo } from "@/types/records";
 import type { RecordEntry } from "@/types/sync";
 import { hasAttachments } from "@/utils/sync/attachment-files";
 import { compareStamps, getRecordKey, hasEqualContent } from "@/utils/sync/record-entries";
@@ -70,9 +70,13 @@ function mergeHikeTombstone(tx: Database, tombstone: Hike): MergeOutcome {
   saveEntry(tx, { type: "hike", record: tombstone });
   deleteTrack(tx, tombstone.id);
   // The deleting device wrote no tombstones for the photos that had not reached it.
-  for (const photo of photos) {
-    const stamp = { updatedAt: Math.max(tombstone.updatedAt, photo.updatedAt + 1), updatedBy: tombstone.updatedBy };
-    saveEntry(tx, { type: "photo", record: { ...photo, ...ERASED_PHOTO, ...stamp, deleted: true } });
-  }
+  for (const photo of photos) saveEntry(tx, createPhotoTombstone(photo, tombstone));
   return "deleted";
+}
+
+/** Derived from the two stamps alone, so that every device writes the same tombstone. */
+export function createPhotoTombstone(photo: Photo, hikeTombstone: Hike): RecordEntry {
+  const updatedAt = Math.max(hikeTombstone.updatedAt, photo.updatedAt + 1);
+  const { updatedBy } = hikeTombstone;
+  return { type: "photo", record: { ...photo, ...ERASED_PHOTO, updatedAt, updatedBy, deleted: true } };
 }

@@ -2,8 +2,8 @@
  * Record files are never overwritten. A change goes into a new file, together with the other records of the file that
  * it supersedes. A file is deleted once it holds no current copy, so concurrent devices cannot lose each other's writes.
  */
-import { RECORD_FILE_LIMITS } from "@/constants/sync";
-import { listPublishableKeys } from "@/db/sync/change-repository";
+import { RECORD_FILE_LIMITS, RECORDS_PER_TRANSACTION } from "@/constants/sync";
+import { listPublishableKeys, type LocatedKey } from "@/db/sync/change-repository";
 import {
   deleteIndexedFile,
   findCloudRecord,
@@ -16,19 +16,23 @@ import {
 import { findEntry } from "@/db/sync/entry-repository";
 import type { Database } from "@/types/database";
 import type { RecordEntry, RecordKey } from "@/types/sync";
-import { splitIntoBatches } from "@/utils/sync/batches";
+import { splitIntoBatches } from "@/utils/array/arrays";
 import { compareStamps } from "@/utils/sync/record-entries";
 import { createRecordFileName, encodeRecordFile, getRecordFilePath } from "@/utils/sync/record-files";
 
+import { purgeQuarantine } from "./quarantine";
 import { RecordFileWriter } from "./record-file-writer";
-import { RECORDS_PER_TRANSACTION, type SyncSession } from "./sync-session";
+import type { SyncSession } from "./sync-session";
 
 export async function publishRecords(session: SyncSession): Promise<void> {
   const { db, cloud } = session;
+  const changedKeys = listPublishableKeys(db);
+  if (changedKeys.some((key) => key.deleted)) await purgeQuarantine(session);
+
   const pendingEntries = new WeakSet<RecordEntry>();
   const writer = new RecordFileWriter((entries) => writeRecordFile(session, entries, pendingEntries));
-  for (const key of listKeysToWrite(db)) {
-    await session.yieldToScreen();
+  for (const key of listKeysToWrite(db, changedKeys)) {
+    await session.yieldIfDue();
     const localEntry = findEntry(db, key);
     const pendingEntry = findCloudRecord(db, key)?.pendingEntry;
     if (pendingEntry && (!localEntry || compareStamps(pendingEntry.record, localEntry.record) > 0)) {
@@ -47,8 +51,7 @@ export async function publishRecords(session: SyncSession): Promise<void> {
 }
 
 /** The changed records, and the current records of each file that is to be replaced. */
-function listKeysToWrite(db: Database): RecordKey[] {
-  const changedKeys = listPublishableKeys(db);
+function listKeysToWrite(db: Database, changedKeys: LocatedKey[]): RecordKey[] {
   const changedFileNames = new Set(changedKeys.map((key) => key.fileName));
   const replacedFiles = listIndexedFiles(db).filter(
     ({ name, sizeBytes, recordCount, currentCount }) =>
@@ -62,7 +65,7 @@ function listKeysToWrite(db: Database): RecordKey[] {
 
 /** Indexes the stamps that were written, so a record that the user edits during the upload stays unpublished. */
 async function writeRecordFile(
-  { db, cloud, yieldToScreen }: SyncSession,
+  { db, cloud, yieldIfDue }: SyncSession,
   entries: RecordEntry[],
   pendingEntries: WeakSet<RecordEntry>,
 ): Promise<void> {
@@ -70,7 +73,7 @@ async function writeRecordFile(
   const bytes = encodeRecordFile(entries);
   await cloud.write(getRecordFilePath(name), bytes);
   for (const batch of splitIntoBatches(entries, RECORDS_PER_TRANSACTION)) {
-    await yieldToScreen();
+    await yieldIfDue();
     db.transaction((tx) => batch.forEach((entry) => saveCloudRecord(tx, entry, name, pendingEntries.has(entry))));
   }
   saveIndexedFile(db, { name, sizeBytes: bytes.length, recordCount: entries.length });

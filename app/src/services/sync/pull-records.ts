@@ -1,3 +1,4 @@
+import { RECORDS_PER_TRANSACTION } from "@/constants/sync";
 import { HOUR_MS } from "@/constants/time";
 import {
   deleteIndexedFile,
@@ -14,20 +15,20 @@ import { deleteObsoletePhotoFiles } from "@/services/photo/delete-photos";
 import { publishRecordEdit } from "@/services/record-changes";
 import type { Database } from "@/types/database";
 import type { RecordEntry } from "@/types/sync";
+import { splitIntoBatches } from "@/utils/array/arrays";
 import { hasAttachments } from "@/utils/sync/attachment-files";
-import { splitIntoBatches } from "@/utils/sync/batches";
 import { compareStamps, getRecordKey } from "@/utils/sync/record-entries";
 import { decodeRecordFile, getRecordFilePath, isRecordFileName, RECORD_DIRECTORY } from "@/utils/sync/record-files";
 
 import { isChange, isPending, mergeRecord, type MergeOutcome } from "./merge";
-import { RECORDS_PER_TRANSACTION, type SyncSession } from "./sync-session";
+import { quarantineFile } from "./quarantine";
+import type { SyncSession } from "./sync-session";
 
 const MAX_LISTING_COUNT = 5;
 /** Far above any file that the app writes. A larger file is not downloaded. */
 const MAX_FILE_SIZE_BYTES = 16 * 1024 ** 2;
 /** A younger unreadable file may be an upload in progress. */
 const QUARANTINE_AGE_MS = HOUR_MS;
-const QUARANTINE_DIRECTORY = "damaged";
 
 type FileOutcome = "merged" | "damaged" | "missing";
 
@@ -70,8 +71,7 @@ async function pullFile(session: SyncSession, { name, sizeBytes, modifiedAt }: C
     return "merged";
   }
   if (bytes.length === sizeBytes && Date.now() - modifiedAt > QUARANTINE_AGE_MS) {
-    await cloud.write(`${QUARANTINE_DIRECTORY}/${name}`, bytes);
-    await cloud.delete(getRecordFilePath(name));
+    await quarantineFile(session, name, bytes);
   }
   return "damaged";
 }
@@ -80,7 +80,7 @@ async function mergeEntries(session: SyncSession, entries: RecordEntry[], fileNa
   const outcomes: MergeOutcome[] = [];
   try {
     for (const batch of splitIntoBatches(entries, RECORDS_PER_TRANSACTION)) {
-      await session.yieldToScreen();
+      await session.yieldIfDue();
       outcomes.push(...session.db.transaction((tx) => batch.map((entry) => mergeEntry(tx, entry, fileName))));
     }
   } finally {

@@ -1,20 +1,21 @@
+import { TRANSFER_BATCH_SIZE } from "@/constants/sync";
 import { listKeysToUpload, listObsoleteAttachmentKeys } from "@/db/sync/change-repository";
 import { deleteAttachmentState, findCloudRecord, saveAttachmentState } from "@/db/sync/cloud-index-repository";
 import type { RecordKey } from "@/types/sync";
+import { splitIntoBatches } from "@/utils/array/arrays";
 import { listAttachmentPaths } from "@/utils/sync/attachment-files";
-import { splitIntoBatches } from "@/utils/sync/batches";
+import { runTransfers } from "@/utils/task/concurrency";
 
 import { deleteRequest, type AttachmentRequest } from "./attachment-requests";
 import { readLocalAttachments } from "./attachments";
 import { publishRecords } from "./publish-records";
 import type { SyncSession } from "./sync-session";
-import { runTransfers, TRANSFER_BATCH_SIZE } from "./transfer-pool";
 
 /** Edits and deletions precede new hikes and photos: they are small, and deletions free space. */
 export async function pushChanges(session: SyncSession, requests: AttachmentRequest[]): Promise<void> {
   // A record that won over a tombstone is published with the tombstone's file, so its attachments have to go first.
-  const revivedKeys = listKeysToUpload(session.db).filter((key) => key.fileName !== null);
-  await runTransfers(revivedKeys, (key) => uploadAttachments(session, key));
+  const undeletedKeys = listKeysToUpload(session.db).filter((key) => key.fileName !== null);
+  await runTransfers(undeletedKeys, (key) => uploadAttachments(session, key));
   await publishRecords(session);
   await runTransfers(listObsoleteAttachmentKeys(session.db), (key) => deleteAttachments(session, key));
   await runTransfers(requests, (request) => answerRequest(session, request));

@@ -52,7 +52,7 @@ async function runSync(context: ServiceContext, signal: AbortSignal): Promise<Sy
     const result = await synchronizeRecords({
       ...context,
       cloud: context.platform.cloudProvider.openStore(account, signal),
-      yieldToScreen: () => reportProgress(0),
+      yieldIfDue: () => reportProgress(0),
       onProgress: (progress) => context.store.set(syncActivityAtom, { status: "syncing", progress }),
     });
     await updateSettings(context, { lastSyncAt: Date.now() });

@@ -2,6 +2,7 @@ import { CloudError } from "@/platform/cloud-store";
 
 import { listRequests } from "./attachment-requests";
 import { downloadPendingRecords } from "./download-pending";
+import { eraseOrphanedRecords } from "./orphans";
 import { pullRecords } from "./pull-records";
 import { pushChanges } from "./push-changes";
 import type { SyncSession } from "./sync-session";
@@ -16,6 +17,7 @@ export interface SyncResult {
 /** Runs one sync, as docs/data-formats.md describes it. It may fail at any point; the next one continues from there. */
 export async function synchronizeRecords(session: SyncSession): Promise<SyncResult> {
   const damagedFileCount = await pullRecords(session);
+  eraseOrphanedRecords(session.db);
   const requests = await listRequests(session.cloud);
   try {
     await pushChanges(session, requests);

@@ -1,3 +1,4 @@
+import { TextDecoder } from "@exodus/bytes/encoding.js";
 import { z } from "zod";
 
 import type { RecordEntry } from "@/types/sync";
@@ -10,6 +11,7 @@ export const RECORD_DIRECTORY = "records";
 
 const GENERATION_DIGIT_COUNT = 10;
 const FILE_NAME_PATTERN = /^\d{10}-[\da-f-]{36}\.json$/;
+const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
 const recordFileSchema = z.array(recordEntrySchema);
 
@@ -21,6 +23,11 @@ export function encodeRecordFile(entries: RecordEntry[]): Uint8Array {
 /** Returns null for a damaged file. Throws NewerFormatError. */
 export function decodeRecordFile(bytes: Uint8Array): RecordEntry[] | null {
   return decodeJsonFile(bytes, recordFileSchema);
+}
+
+/** Every UUID in a file, which may be damaged. */
+export function listMentionedIds(bytes: Uint8Array): string[] {
+  return new TextDecoder().decode(bytes).match(UUID_PATTERN) ?? [];
 }
 
 /** A unique name that sorts after `latestName`. */

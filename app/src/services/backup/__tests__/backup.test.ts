@@ -1,5 +1,6 @@
 import { unzipSync, zipSync } from "fflate";
 
+import { listAscentsOfHike, removeAscent } from "@/db/ascent-repository";
 import { findHike, updateHike } from "@/db/hike-repository";
 import { insertRecording } from "@/db/recording-repository";
 import { listLoggedSummits } from "@/db/summit-repository";
@@ -7,7 +8,7 @@ import { deleteHike } from "@/services/hike/delete-hike";
 import { wrapFileContent } from "@/services/import/file-content";
 import { createTestContext } from "@/test/context";
 import { saveFullArchive } from "@/test/fixtures/full-archive";
-import { saveHike } from "@/test/fixtures/hikes";
+import { saveAscent, saveHike } from "@/test/fixtures/hikes";
 import { savePhotoWithFiles } from "@/test/fixtures/photo-files";
 import { createDevice, listEntries, readSnapshot, syncDevices, TestCloud, truncateBytes } from "@/test/sync";
 import { createRandomId } from "@/utils/record/ids";
@@ -116,6 +117,26 @@ it("brings a deleted hike back on request, on every synced device", async () => 
   const { tracks, photoFiles } = await readSnapshot(source);
   expect(await readSnapshot(second)).toMatchObject({ tracks, photoFiles });
   expect(listLoggedSummits(second.db)).toEqual(listLoggedSummits(source.db));
+});
+
+it("keeps a summit that was removed after the backup removed when deleted items are restored", async () => {
+  const zipBytes = await createZip();
+  removeAscent(source.db, listAscentsOfHike(source.db, hikeId)[0].id);
+
+  await restoreZip(source, zipBytes, { shouldUndelete: true });
+
+  expect(listLoggedSummits(source.db)).toEqual([]);
+});
+
+it("brings a deleted hike back without the summit that had been removed from it", async () => {
+  removeAscent(source.db, listAscentsOfHike(source.db, hikeId)[0].id);
+  const zipBytes = await createZip();
+  await deleteHike(source, hikeId);
+
+  await restoreZip(source, zipBytes, { shouldUndelete: true });
+  saveAscent(source.db, findHike(source.db, hikeId));
+
+  expect(listLoggedSummits(source.db)).toEqual([]);
 });
 
 it("skips and reports a damaged photo, and restores the rest", async () => {

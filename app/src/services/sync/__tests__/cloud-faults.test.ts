@@ -1,5 +1,6 @@
 import { rmSync } from "node:fs";
 
+import { STORAGE_RESERVE_BYTES } from "@/constants/limits";
 import { HOUR_MS } from "@/constants/time";
 import { findHike } from "@/db/hike-repository";
 import { CloudError } from "@/platform/cloud-store";
@@ -95,6 +96,15 @@ it("stops at a file of a newer format, and changes neither the device nor the cl
   expect(getSyncState(second)).toMatchObject({ status: "error", error: "newerFormat" });
   expect(listEntries(second)).toHaveLength(1);
   expect(cloud.calls.join()).not.toMatch(/write|delete/);
+});
+
+it("leaves the phone the storage that a recording needs", async () => {
+  second.platform.documents.freeBytes = STORAGE_RESERVE_BYTES;
+
+  await syncDevices(second);
+
+  expect(getSyncState(second).error).toBe("localFailure");
+  expect(await readSnapshot(second)).toMatchObject({ tracks: [], photoFiles: {} });
 });
 
 it("ignores foreign files", async () => {
@@ -211,7 +221,7 @@ it("adds a photo later that did not fit on the phone", async () => {
   await syncDevices(second);
   expect(getSyncState(second).error).toBe("localFailure");
 
-  second.platform.documents.freeBytes = 1e6;
+  second.platform.documents.freeBytes = STORAGE_RESERVE_BYTES + 1e6;
   await syncDevices(second);
 
   expect(await readSnapshot(second)).toEqual(await readSnapshot(first));

@@ -147,8 +147,9 @@ beforeEach(() => {
 afterEach(() => jest.restoreAllMocks());
 
 it("ends with equal devices, and each record in the state of its last write", async () => {
-  // A hike's deletion conflicts with writes to its photos, which are other records. The next test includes that case.
-  const isEditAllowed = (name, isPhotoHike) => (isPhotoHike ? name !== "deleteHike" : name !== "addPhoto");
+  // Sync extends a hike's deletion to its photos and ascents, which are other records. The next test includes that.
+  const isEditAllowed = (name, isPhotoHike) =>
+    isPhotoHike ? name !== "deleteHike" : !["addPhoto", "detectAscent"].includes(name);
   const property = fc.asyncProperty(
     createScenarioArbitrary([...Object.keys(EDITS), ...HIKE_AND_PHOTO_EDIT_NAMES]),
     async (scenario) => {
@@ -166,7 +167,8 @@ it("ends with equal devices, and each record in the state of its last write", as
 });
 
 it("ends with equal devices, and keeps each hike that has a photo newer than its deletion", async () => {
-  const property = fc.asyncProperty(createScenarioArbitrary(HIKE_AND_PHOTO_EDIT_NAMES), async (scenario) => {
+  const editNames = [...HIKE_AND_PHOTO_EDIT_NAMES, "detectAscent"];
+  const property = fc.asyncProperty(createScenarioArbitrary(editNames), async (scenario) => {
     const { writes, ...result } = await playScenario(scenario, () => true);
 
     await expectConvergence(result);
