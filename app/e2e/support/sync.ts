@@ -7,12 +7,8 @@ import { PREVIEW_PORT } from "./addresses";
 import { getButton, getText, openTab, pressButton } from "./app";
 import { test as baseTest, collectConsoleProblems, expect } from "./fixtures";
 
-/** Chromium logs every error status, even those with which WebDAV says that a directory is absent or present. */
-const WEBDAV_STATUS_MESSAGE = /status of 40[45] .*\(https:\/\/localhost/;
-
 export const test = baseTest.extend<{ webDav: CloudCredentials; secondPage: Page }>({
   ignoreHTTPSErrors: true,
-  expectedConsoleError: WEBDAV_STATUS_MESSAGE,
   // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies of a fixture from this pattern.
   webDav: ({}, runTest, { parallelIndex }) => runWithWebDavServer(PREVIEW_PORT + 1 + parallelIndex, runTest),
   /** A second phone: a browser context with its own storage. */
@@ -21,7 +17,7 @@ export const test = baseTest.extend<{ webDav: CloudCredentials; secondPage: Page
     const problems = collectConsoleProblems(context);
     await runTest(await context.newPage());
     await context.close();
-    expect(problems.filter((problem) => !WEBDAV_STATUS_MESSAGE.test(problem))).toEqual([]);
+    expect(problems).toEqual([]);
   },
 });
 

@@ -37,6 +37,16 @@ function createProvider(answerRequest) {
   return { fetchResource, provider, store: provider.openStore(ACCOUNT) };
 }
 
+/** A server on which every listing holds the directories `names`, and every other request succeeds. */
+function createListingProvider(...names) {
+  const listing = createMultistatus(...names.map((name) => DIRECTORY_RESPONSE.replace("records", name)));
+  return createProvider((_, { method }) => (method === "PROPFIND" ? listing : 201));
+}
+
+function listRequests(fetchResource) {
+  return fetchResource.mock.calls.map(([url, { method }]) => `${method} /${url.slice(ROOT_URL.length)}`);
+}
+
 function waitForAbort(_, { signal }) {
   return new Promise((_resolve, reject) => signal.addEventListener("abort", () => reject(new Error("Aborted."))));
 }
@@ -129,20 +139,46 @@ describe("the store", () => {
   });
 
   it("creates each directory once before concurrent writes", async () => {
-    const { store, fetchResource } = createProvider((url) => (url.endsWith("Cairnbook/") ? 405 : 201));
+    const { store, fetchResource } = createListingProvider();
 
     await Promise.all(["photos/a", "photos/b"].map((path) => store.write(path, new Uint8Array(1))));
 
-    expect(fetchResource.mock.calls.map(([url, { method }]) => `${method} ${url.slice(ROOT_URL.length)}`)).toEqual([
-      "MKCOL Cairnbook/",
-      "MKCOL Cairnbook/photos/",
-      "PUT Cairnbook/photos/a",
-      "PUT Cairnbook/photos/b",
+    expect(listRequests(fetchResource)).toEqual([
+      "PROPFIND /",
+      "MKCOL /Cairnbook/",
+      "PROPFIND /Cairnbook/",
+      "MKCOL /Cairnbook/photos/",
+      "PUT /Cairnbook/photos/a",
+      "PUT /Cairnbook/photos/b",
     ]);
   });
 
+  it("neither lists a missing directory nor creates an existing one", async () => {
+    const { store, fetchResource } = createListingProvider("photos");
+
+    await store.list("requests");
+    await store.write("photos/a", new Uint8Array(1));
+
+    expect(listRequests(fetchResource)).toEqual(["PROPFIND /Cairnbook/", "PUT /Cairnbook/photos/a"]);
+  });
+
+  it("creates its directory inside one of the same name", async () => {
+    const { provider, fetchResource } = createListingProvider("Cairnbook");
+
+    await provider.openStore({ ...ACCOUNT, rootUrl: `${ROOT_URL}Cairnbook/` }).write("a", new Uint8Array(1));
+
+    expect(listRequests(fetchResource)).toContain("MKCOL /Cairnbook/Cairnbook/");
+  });
+
+  it("accepts a directory that another device has created since the listing", async () => {
+    const answers = { PROPFIND: createMultistatus(), MKCOL: 405, PUT: 201 };
+    const { store } = createProvider((_, { method }) => answers[method]);
+
+    await expect(store.write("a", new Uint8Array(1))).resolves.toBeUndefined();
+  });
+
   it("reports status 507 as storageFull", async () => {
-    const { store } = createProvider((_, { method }) => (method === "PUT" ? 507 : 405));
+    const { store } = createProvider((_, { method }) => (method === "PUT" ? 507 : createMultistatus()));
 
     await expect(store.write("a", new Uint8Array(1))).rejects.toMatchObject({ code: "storageFull" });
   });
