@@ -13,7 +13,7 @@ const STEP_DURATION_MS = 30_000;
 /** Sideways swing of the walked line, which makes it look like a trail. */
 const SWING_DEGREES = 0.0005;
 
-export interface TestFile {
+interface TestFile {
   name: string;
   mimeType: string;
   buffer: Buffer;

@@ -15,7 +15,7 @@ const PALETTES = [
   ["#2469B8", "#BFE0F7", "#E9F1F8", "#8FA5BA", "#6E9A4E", "#2F5A2A"],
 ];
 
-export interface TestPhoto {
+interface TestPhoto {
   /** Selects the landscape. */
   seed: number;
   exif?: Record<string, unknown>;

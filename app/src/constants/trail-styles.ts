@@ -2,9 +2,9 @@ import type { Grade } from "@/types/api";
 
 import { TRAIL_COLORS } from "./map-colors";
 
-export type TrailClass = Grade | "ungraded" | "viaFerrata" | "closed";
+type TrailClass = Grade | "ungraded" | "viaFerrata" | "closed";
 
-export interface TrailStyle {
+interface TrailStyle {
   color: string;
   /** Alternating dash and gap lengths, in line widths. A line without them is solid. */
   dashes?: number[];

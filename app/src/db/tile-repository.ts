@@ -5,7 +5,7 @@ import { splitIntoBatches } from "@/utils/array/arrays";
 
 import { areaTiles, tiles } from "./schema/offline";
 
-export type TileRow = typeof tiles.$inferSelect;
+type TileRow = typeof tiles.$inferSelect;
 
 /** Keeps a statement below SQLite's limit on parameters. */
 const ROWS_PER_INSERT = 1000;

@@ -22,7 +22,7 @@ export const ACCOUNT: CloudAccount = {
 };
 
 /** A call fails before it has an effect, after it has written half of its bytes, or after its whole effect. */
-export type FailureMode = "before" | "halfway" | "after";
+type FailureMode = "before" | "halfway" | "after";
 
 const directories: string[] = [];
 afterEach(() => directories.splice(0).forEach((directory) => rmSync(directory, { recursive: true, force: true })));

@@ -7,7 +7,7 @@ import type { RecordEntry, RecordKey } from "@/types/sync";
 
 type CloudRecord = typeof cloudRecords.$inferSelect;
 
-export type IndexedFile = typeof cloudFiles.$inferSelect & {
+type IndexedFile = typeof cloudFiles.$inferSelect & {
   /** How many of its records no other file supersedes. */
   currentCount: number;
 };

@@ -14,7 +14,7 @@ import { useStorageUsage } from "./useStorageUsage";
 
 export type DownloadRefusal = DownloadFailure | "tooLarge";
 
-export interface DownloadEstimate {
+interface DownloadEstimate {
   sizeBytes: number | null;
   freeBytes: number | null;
   refusal: DownloadRefusal | null;

@@ -10,7 +10,7 @@ import { encodeRecordFile } from "@/utils/sync/record-files";
 
 import { BackupError, getBackupRecordPath, MANIFEST_NAME, type BackupManifest } from "./backup-format";
 
-export interface CreatedBackup {
+interface CreatedBackup {
   /** In the cache. */
   zipPath: string;
   /** Hikes and photos whose attachments this device lacks. */

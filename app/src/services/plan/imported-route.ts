@@ -16,7 +16,7 @@ import { calculateStatistics } from "@/utils/track/statistics";
 /** A line that ends within this distance of its start is a round trip. */
 const MAX_ROUND_TRIP_GAP_M = 100;
 
-export interface ImportedRouteInput {
+interface ImportedRouteInput {
   name: string;
   /** The segments of a track, with at least one point in all. */
   segments: LatLonEle[][];

@@ -14,7 +14,7 @@ export type SyncActivity =
   | { status: "syncing"; progress: TransferProgress | null }
   | { status: "error"; error: SyncErrorCode };
 
-export type SyncState = (SyncActivity | { status: "off" }) & { enabled: boolean; lastSyncAt: number | null };
+type SyncState = (SyncActivity | { status: "off" }) & { enabled: boolean; lastSyncAt: number | null };
 
 export const syncActivityAtom = atom<SyncActivity>({ status: "idle", result: null });
 

@@ -26,7 +26,7 @@ export interface GpxDocument {
 }
 
 /** Awaited after each chunk, so that it can yield to the event loop, or throw to cancel. */
-export type ProgressHandler = (fraction: number) => Promise<void> | void;
+type ProgressHandler = (fraction: number) => Promise<void> | void;
 
 interface TrackDraft extends GpxTrack {
   /** The segment that the next point continues; null starts a new one. */

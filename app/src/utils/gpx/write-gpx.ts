@@ -11,7 +11,7 @@ const FORBIDDEN_CHARACTER_PATTERN = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}
 /** Readers trim a value and turn a carriage return into a line feed, unless these are written as references. */
 const FRAGILE_WHITESPACE_PATTERN = /^\s|\s$|\r/g;
 
-export interface GpxContent {
+interface GpxContent {
   name: string;
   notes?: string;
   /** Written to the metadata, where it dates a track without times. */

@@ -20,7 +20,7 @@ const ANCESTORS_BY_POINT_NAME: Record<string, string[]> = {
   wpt: ["gpx"],
 };
 
-export interface XmlChunk {
+interface XmlChunk {
   nodes: XmlNode[];
   /** The share of the file that has been read, from 0 to 1. */
   fraction: number;

@@ -21,7 +21,7 @@ export type RecordingAlert = { raisedAt?: number } & (
   | { kind: "trackingFailed" | "writeFailed" | "searching" | "whileUsing" | "notificationsOff" }
 );
 
-export interface AlertSources {
+interface AlertSources {
   recording: Recording;
   time: number;
   access: LocationAccess | null;

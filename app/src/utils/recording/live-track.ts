@@ -4,7 +4,7 @@ import type { RecordedPoint } from "./recording";
 const MAX_TAIL_SHARE = 0.01;
 
 /** The track so far in two parts, so that a new point redraws only the short one. */
-export interface LiveTrack {
+interface LiveTrack {
   base: RecordedPoint[];
   tail: RecordedPoint[];
 }

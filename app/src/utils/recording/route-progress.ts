@@ -40,7 +40,7 @@ export interface ProgressState {
   matches: RouteMatch[];
 }
 
-export interface RouteProgress {
+interface RouteProgress {
   /** From 0 to 1. */
   fraction: number;
   completedM: number;

@@ -3,7 +3,7 @@ import { crc32 } from "@exodus/bytes/crc.js";
 import { TextDecoder } from "@exodus/bytes/encoding.js";
 import { z } from "zod";
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const versionSchema = z.object({ formatVersion: z.int().min(1) });
 
