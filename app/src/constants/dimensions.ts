@@ -29,6 +29,7 @@ export const SIZE = {
   compactChart: 120,
   chart: 150,
   compactMap: 220,
+  noticeText: 170,
   illustration: 220,
   mapHeader: 260,
   dialog: 400,

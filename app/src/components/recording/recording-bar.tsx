@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Icon } from "@/components/display/icon";
 import { Text } from "@/components/display/text";
@@ -39,12 +39,14 @@ export function RecordingBar({ recording, onPress }: Props): ReactElement {
       style={[styles.bar, { backgroundColor: colors[background] }]}
     >
       <Icon name={icon} size="md" color={content} />
-      <Text variant="bodyStrong" color={content} numberOfLines={1} style={styles.title}>
-        {isUrgent ? visibleAlert.title : t(`recording.status.${recording.status}`)}
-      </Text>
-      <Text variant="section" color={content} style={styles.figures}>
-        {`${time.text} · ${distance.text}`}
-      </Text>
+      <View style={styles.texts}>
+        <Text variant="bodyStrong" color={content}>
+          {isUrgent ? visibleAlert.title : t(`recording.status.${recording.status}`)}
+        </Text>
+        <Text variant="section" color={content} style={styles.figures}>
+          {`${time.text} · ${distance.text}`}
+        </Text>
+      </View>
       <Icon name="chevron-right" color={content} />
     </Touchable>
   );
@@ -59,6 +61,14 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
   },
-  title: { flex: 1 },
+  texts: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
   figures: { fontVariant: ["tabular-nums"] },
 });

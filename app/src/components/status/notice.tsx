@@ -40,17 +40,19 @@ export function Notice({ tone, title, message, icon, action, isFloating }: Notic
       ]}
     >
       <Icon name={icon ?? DEFAULT_ICONS[tone]} size="md" color={accent} />
-      <View style={[styles.texts, !action && styles.textsAlone]}>
-        {title !== undefined && <Text variant="secondaryStrong">{title}</Text>}
-        {message !== undefined && <Text variant="secondary">{message}</Text>}
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          {title !== undefined && <Text variant="secondaryStrong">{title}</Text>}
+          {message !== undefined && <Text variant="secondary">{message}</Text>}
+        </View>
+        {action && (
+          <Touchable onPress={() => action.onPress()} style={styles.action}>
+            <Text variant="secondaryStrong" color={accent}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
       </View>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text variant="secondaryStrong" color={accent} style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
     </View>
   );
 }
@@ -64,8 +66,14 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
   },
   floating: { boxShadow: FLOATING_SHADOW },
-  texts: { flex: 1, paddingVertical: SPACING.md, paddingLeft: SPACING.md },
-  textsAlone: { paddingRight: SPACING.md },
-  action: { justifyContent: "center", maxWidth: "45%", minHeight: SIZE.touchTarget, paddingHorizontal: SPACING.md },
-  actionLabel: { textAlign: "center" },
+  // The action moves below the text when it would leave the text less than its basis.
+  content: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", paddingVertical: SPACING.md },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: SIZE.noticeText, paddingLeft: SPACING.md, paddingRight: SPACING.sm },
+  // The touch target reaches into the padding around it.
+  action: {
+    justifyContent: "center",
+    minHeight: SIZE.touchTarget,
+    marginVertical: -SPACING.sm,
+    paddingHorizontal: SPACING.md,
+  },
 });

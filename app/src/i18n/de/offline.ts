@@ -34,7 +34,7 @@ export const offline: typeof en = {
     date: "Geladen am",
     used: "Belegt",
     count: "Gebiete",
-    free: "Freier Speicher",
+    free: "Noch frei",
   },
   download: {
     title: "Offline speichern",

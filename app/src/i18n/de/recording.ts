@@ -12,7 +12,7 @@ export const recording = {
     showWeather: "Wetterwarnung anzeigen",
     openMap: "Öffnet die Karte",
   },
-  status: { recording: "Aufzeichnung", paused: "Pausiert" },
+  status: { recording: "Tour läuft", paused: "Pausiert" },
   time: "Zeit",
   progress: {
     label: "Fortschritt auf der Route",

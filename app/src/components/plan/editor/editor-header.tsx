@@ -44,7 +44,7 @@ export function EditorHeader({ editor: { draft, routing }, save, isExpanded, onE
             {isPending ? t("plan.editor.routing") : save.title}
           </Text>
           <View style={styles.optionsRow}>
-            <Text variant="unit" color="primary" numberOfLines={1} style={styles.options}>
+            <Text variant="unit" color="primary" style={styles.options}>
               {options.join(" · ")}
             </Text>
             <Icon name={isExpanded ? "chevron-down" : "chevron-up"} size="md" color="primary" />
