@@ -5,6 +5,7 @@ import {
   listCollectionSummaries,
   updateCollection,
 } from "@/db/collection-repository";
+import { findTrack } from "@/db/hike-repository";
 import { readHikeDetails } from "@/services/hike/hike-details";
 import { createTestContext } from "@/test/context";
 import { createPoint } from "@/test/fixtures/geo";
@@ -80,5 +81,6 @@ it("keeps the hikes of a deleted collection", () => {
   deleteCollection(db, collectionId);
 
   expect(readCollectionDetails(db, collectionId)).toBeNull();
-  expect(readHikeDetails(db, firstHike.id)).toMatchObject({ hasTrack: true, collections: [] });
+  expect(readHikeDetails(db, firstHike.id)).toMatchObject({ collections: [] });
+  expect(findTrack(db, firstHike.id)).not.toBeNull();
 });
