@@ -6,6 +6,9 @@ const TEXT_KEY = "#text";
 const CDATA_KEY = "#cdata";
 const ATTRIBUTES_KEY = ":@";
 
+/** A run of points that hold only plain fields. It is well-formed by construction, and makes up most of a file. */
+const PLAIN_POINTS_PATTERN = /(?:<trkpt lat="[-\d.]+" lon="[-\d.]+">(?:<([a-z]+)>[^<&]*<\/\1>)*<\/trkpt>){1,100}/g;
+
 /** An element holds its child nodes under its qualified name; a text node holds a string under TEXT_KEY. */
 export type XmlNode = Record<string, unknown>;
 
@@ -34,7 +37,9 @@ export function parseXml(text: string): XmlNode[] | null {
   // The parser discards indentation anyway, but far more slowly. In a CDATA section the same characters are content.
   const compactText = text.includes("<![CDATA[") ? text : text.replace(/>\s+</g, "><");
   try {
-    return XMLValidator.validate(compactText) === true ? parser.parse(compactText) : null;
+    // The validator would take a third of the total time, so it gets one empty point for each plain run.
+    const isWellFormed = XMLValidator.validate(compactText.replace(PLAIN_POINTS_PATTERN, "<trkpt/>")) === true;
+    return isWellFormed ? parser.parse(compactText) : null;
   } catch {
     return null;
   }

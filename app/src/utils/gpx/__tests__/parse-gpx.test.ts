@@ -180,6 +180,11 @@ describe("errors", () => {
   it.each([
     ["a truncated file", `<gpx><trk><trkseg>${MANY_POINTS}`, "unreadable"],
     ["a mismatched tag", `<gpx>${wrapTrack(`${MANY_POINTS}<ele></time>${MANY_POINTS}`)}</gpx>`, "unreadable"],
+    [
+      "a mismatched tag inside a point",
+      `<gpx>${wrapTrack(POINT + POINT.replace("</ele>", "</time>") + POINT)}</gpx>`,
+      "unreadable",
+    ],
     ["another XML format", "<kml><Document/></kml>", "unreadable"],
     ["plain text", "Not found", "unreadable"],
     ["an empty file", "", "empty"],
