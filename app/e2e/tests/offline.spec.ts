@@ -21,8 +21,6 @@ import { finishRecording, prepareGps, startRecording, walkRoute } from "../suppo
 
 const VALLEY_CAMERA = { center: PLACES.village, zoom: 12, bearing: 0 };
 
-test.use({ expectedConsoleError: FAILED_REQUEST_MESSAGE });
-
 /** Hides the layer, and returns whether that changes the picture. A raster layer has no features to query. */
 async function isLayerDrawn(page: Page, layerId: string): Promise<boolean> {
   const pictures: Buffer[] = [];
@@ -41,13 +39,15 @@ async function isLayerDrawn(page: Page, layerId: string): Promise<boolean> {
   return !pictures[0].equals(pictures[1]);
 }
 
-test("acceptance check 4: after a cold start without the API, a downloaded area shows tiles, labels, relief and POIs", async ({
+test("acceptance check 4: after a cold start in airplane mode, a downloaded area shows tiles, labels, relief and POIs", async ({
   page,
 }) => {
   await launchApp(page);
   await planRoute(page, [PLACES.village, PLACES.easyPeak], "Up the knoll");
   await downloadRoute(page);
 
+  await waitForMap(page);
+  await setAirplaneMode(page, true);
   await blockApi(page);
   await restartApp(page);
   await getText(page, /^Offline/).waitFor();
@@ -72,31 +72,35 @@ test("acceptance check 4: after a cold start without the API, a downloaded area 
   await expect(getText(page, "This area is not downloaded")).toBeVisible();
 });
 
-test("after a cold start without the API, a route is planned, warned about and recorded, and its summit is logged", async ({
-  page,
-}) => {
-  // With these layers off, only the download can have stored the zones and peaks.
-  const mapLayers = { relief: false, slope: false, pois: false, zones: false };
-  await launchApp(page, { lastMapCamera: VALLEY_CAMERA, mapLayers });
-  await waitForMap(page);
-  await pressButton(page, "Download this area");
-  await pressButton(page, "Download");
-  await listAreaCards(page, "Ready").waitFor();
-  await blockApi(page);
-  await restartApp(page);
-  await prepareGps(page);
+test.describe("with a network on which every request to the API fails", () => {
+  test.use({ expectedConsoleError: FAILED_REQUEST_MESSAGE });
 
-  await planRoute(page, [PLACES.lakeShore, PLACES.easyPeak], "Lake to knoll");
-  await expect(getText(page, PLACES.reserve.name)).toBeVisible();
-  await expect(getText(page, /^Restrictions as of/)).toBeVisible();
+  test("after a cold start, a route is planned, warned about and recorded, and its summit is logged", async ({
+    page,
+  }) => {
+    // With these layers off, only the download can have stored the zones and peaks.
+    const mapLayers = { relief: false, slope: false, pois: false, zones: false };
+    await launchApp(page, { lastMapCamera: VALLEY_CAMERA, mapLayers });
+    await waitForMap(page);
+    await pressButton(page, "Download this area");
+    await pressButton(page, "Download");
+    await listAreaCards(page, "Ready").waitFor();
+    await blockApi(page);
+    await restartApp(page);
+    await prepareGps(page);
 
-  await startRecording(page, "Start recording");
-  await walkRoute(page);
-  await finishRecording(page);
-  await expect(getText(page, /^Peaks as of/)).toBeVisible();
-  await pressButton(page, "Done");
-  await openTab(page, "Summits");
-  await expect(getRow(page, PLACES.easyPeak.name)).toContainText("1 ascent");
+    await planRoute(page, [PLACES.lakeShore, PLACES.easyPeak], "Lake to knoll");
+    await expect(getText(page, PLACES.reserve.name)).toBeVisible();
+    await expect(getText(page, /^Restrictions as of/)).toBeVisible();
+
+    await startRecording(page, "Start recording");
+    await walkRoute(page);
+    await finishRecording(page);
+    await expect(getText(page, /^Peaks as of/)).toBeVisible();
+    await pressButton(page, "Done");
+    await openTab(page, "Summits");
+    await expect(getRow(page, PLACES.easyPeak.name)).toContainText("1 ascent");
+  });
 });
 
 test("outside the downloaded areas, routing needs a connection", async ({ page }) => {
