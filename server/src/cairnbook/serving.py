@@ -35,9 +35,16 @@ LOG_CONFIG: dict[str, Any] = {
     "version": 1,
     "disable_existing_loggers": False,
     "formatters": {"redacting": {"()": RedactingFormatter, "fmt": "%(asctime)s %(levelname)s %(message)s"}},
-    "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "redacting"}},
+    "handlers": {
+        "stderr": {"class": "logging.StreamHandler", "formatter": "redacting"},
+        "stdout": {"class": "logging.StreamHandler", "formatter": "redacting", "stream": "ext://sys.stdout"},
+    },
     "root": {"handlers": ["stderr"], "level": "WARNING"},
-    "loggers": {"cairnbook": {"level": "INFO"}, "uvicorn.error": {"level": "INFO"}},
+    "loggers": {
+        "cairnbook": {"level": "INFO"},
+        "cairnbook.access": {"handlers": ["stdout"], "propagate": False},
+        "uvicorn.error": {"level": "INFO"},
+    },
 }
 
 
