@@ -31,7 +31,8 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium(), args: ["--enable-unsafe-swiftshader"] },
   },
   projects: [
-    { name: "tests", testMatch: "*.spec.ts" },
+    // Half the resolution keeps the layout and saves three quarters of the pixels.
+    { name: "tests", testMatch: "*.spec.ts", use: { deviceScaleFactor: 0.5 } },
     { name: "screenshots", testMatch: "*.screens.ts", timeout: 600_000, use: { deviceScaleFactor: 1.5 } },
   ],
   webServer: [

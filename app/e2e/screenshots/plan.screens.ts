@@ -13,6 +13,7 @@ import {
   startWaypointDrag,
   toggleEditorSheet,
 } from "../support/plan";
+import { captureQueryStates } from "../support/query-states";
 import { captureScreen } from "../support/screenshots";
 
 test.use({ expectedConsoleError: /status of 422/ });
@@ -48,6 +49,9 @@ test("planning a route", async ({ page }) => {
 
   await saveRoute(page, "Great Cairn by Mirror Lake and the Glacier Hut, with an early start from Larchdale");
   await captureScreen(page, "route-detail");
+  await pressButton(page, /^Grade T4/);
+  await captureScreen(page, "route-grade-scale");
+  await pressButton(page, "Close");
   await page.getByLabel("Planned date").scrollIntoViewIfNeeded();
   await captureScreen(page, "route-detail-daylight");
   await scrollToPanel(page, "Difficulty");
@@ -64,6 +68,7 @@ test("planning a route", async ({ page }) => {
   await captureScreen(page, "route-detail-date-passed");
   await pressButton(page, "Back");
   await captureScreen(page, "plan-list");
+  await captureQueryStates(page, "plan");
 });
 
 test("the editor while it has no route", async ({ page }) => {
@@ -76,6 +81,12 @@ test("the editor while it has no route", async ({ page }) => {
   await pressButton(page, "Undo");
   await addWaypoints(page, [PLACES.isolatedPeak]);
   await captureScreen(page, "editor-no-path");
+  await pressButton(page, "Undo");
+  await addWaypoints(page, [{ lat: 46.668, lon: -30.428 }]);
+  await captureScreen(page, "editor-far-from-path");
+  await pressButton(page, "Undo");
+  await addWaypoints(page, [{ lat: 46.62, lon: -30.46 }]);
+  await captureScreen(page, "editor-outside-coverage");
   await pressButton(page, "Undo");
   await addWaypoints(page, [PLACES.lake]);
   await showPosition(page, PLACES.lake, 13.5);
