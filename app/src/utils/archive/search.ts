@@ -1,4 +1,5 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const NON_ASCII_CHARACTERS = /[\u0080-\uffff]/g;
 
 /** Characters that Unicode does not decompose into a base letter and an accent. */
 const PLAIN_SPELLINGS: Record<string, string> = {
@@ -12,15 +13,12 @@ const PLAIN_SPELLINGS: Record<string, string> = {
   ı: "i",
   "’": "'",
 };
-const SPECIAL_CHARACTERS = new RegExp(`[${Object.keys(PLAIN_SPELLINGS).join("")}]`, "g");
 
-/** Removes the differences of case and accents. */
+const normalizedCharacters = { ...PLAIN_SPELLINGS };
+
+/** Removes the differences of case and accents. Each distinct character is decomposed only once. */
 export function normalizeSearchText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize("NFD")
-    .replace(COMBINING_MARKS, "")
-    .replace(SPECIAL_CHARACTERS, (character) => PLAIN_SPELLINGS[character]);
+  return text.toLowerCase().replace(NON_ASCII_CHARACTERS, normalizeCharacter);
 }
 
 export function parseSearchTerms(searchText: string): string[] {
@@ -29,4 +27,8 @@ export function parseSearchTerms(searchText: string): string[] {
 
 export function containsAllTerms(normalizedText: string, terms: string[]): boolean {
   return terms.every((term) => normalizedText.includes(term));
+}
+
+function normalizeCharacter(character: string): string {
+  return (normalizedCharacters[character] ??= character.normalize("NFD").replace(COMBINING_MARKS, ""));
 }
