@@ -136,6 +136,6 @@ test("failed and running imports, and Export all", async ({ page }) => {
   await openTab(page, "Settings");
   await blockCache(page, "writeFile", 1);
   await pressButton(page, /^Export all/);
-  await getText(page, "40%").waitFor();
+  await getText(page, "35%").waitFor();
   await captureScreen(page, "export-all");
 });

@@ -3,14 +3,14 @@ import { test as baseTest, expect, type BrowserContext } from "@playwright/test"
 /** Chromium's software renderer reports its own performance in the page's console. */
 const GPU_DRIVER_MESSAGE = /GL Driver Message/;
 
-/** Returns a list that fills with the uncaught exceptions, console errors and console warnings of `context`. */
-export function collectConsoleProblems(context: BrowserContext): string[] {
+/** Returns a list that fills with the uncaught exceptions and unexpected console errors and warnings of `context`. */
+export function collectConsoleProblems(context: BrowserContext, expectedError: RegExp | null): string[] {
   const problems: string[] = [];
   context.on("weberror", (webError) => problems.push(String(webError.error().stack)));
   context.on("console", (message) => {
     const isProblem = message.type() === "error" || message.type() === "warning";
-    if (isProblem && !GPU_DRIVER_MESSAGE.test(message.text()))
-      problems.push(`${message.text()} (${message.location().url})`);
+    const text = `${message.text()} (${message.location().url})`;
+    if (isProblem && !GPU_DRIVER_MESSAGE.test(text) && !expectedError?.test(text)) problems.push(text);
   });
   return problems;
 }
@@ -20,9 +20,9 @@ export const test = baseTest.extend<{ expectedConsoleError: RegExp | null; conso
   expectedConsoleError: [null, { option: true }],
   consoleCheck: [
     async ({ context, expectedConsoleError }, runTest) => {
-      const problems = collectConsoleProblems(context);
+      const problems = collectConsoleProblems(context, expectedConsoleError);
       await runTest();
-      expect(problems.filter((problem) => !expectedConsoleError?.test(problem))).toEqual([]);
+      expect(problems).toEqual([]);
     },
     { auto: true },
   ],

@@ -12,9 +12,9 @@ export const test = baseTest.extend<{ webDav: CloudCredentials; secondPage: Page
   // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies of a fixture from this pattern.
   webDav: ({}, runTest, { parallelIndex }) => runWithWebDavServer(PREVIEW_PORT + 1 + parallelIndex, runTest),
   /** A second phone: a browser context with its own storage. */
-  secondPage: async ({ browser }, runTest) => {
+  secondPage: async ({ browser, expectedConsoleError }, runTest) => {
     const context = await browser.newContext();
-    const problems = collectConsoleProblems(context);
+    const problems = collectConsoleProblems(context, expectedConsoleError);
     await runTest(await context.newPage());
     await context.close();
     expect(problems).toEqual([]);
