@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { Text } from "@/components/display/text";
@@ -11,15 +11,19 @@ import { SafetyNotice } from "@/components/status/safety-notice";
 import { SPACING } from "@/constants/dimensions";
 import { useUpdateSettings } from "@/hooks/settings/useUpdateSettings";
 
+/** The illustration's width as a share of the window's height, so that a small phone shows all text. */
+const ILLUSTRATION_SHARE = 0.26;
+
 /** Shown once, at the first launch. The safety notice stays beside the button that accepts it. */
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const updateSettings = useUpdateSettings();
+  const windowHeight = useWindowDimensions().height;
   return (
     <SafeAreaView style={styles.screen}>
       <ScrollView contentContainerStyle={styles.content}>
         <View style={styles.heading}>
-          <Illustration name="cairn" />
+          <Illustration name="cairn" width={windowHeight * ILLUSTRATION_SHARE} />
           <Text role="heading" variant="hero">
             {t("settings.appName")}
           </Text>
@@ -47,7 +51,13 @@ export function WelcomeScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  content: { flexGrow: 1, justifyContent: "center", gap: SPACING.xl, padding: SPACING.xl },
+  content: {
+    flexGrow: 1,
+    justifyContent: "center",
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.sm,
+  },
   heading: { alignItems: "center", gap: SPACING.sm },
   tagline: { textAlign: "center" },
   footer: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
