@@ -46,7 +46,9 @@ function requestTile(
   { layer, zoom: z, x, y }: LayerTile,
   signal: AbortSignal,
 ): Promise<{ data?: ArrayBuffer; response: Response }> {
-  const options = { signal, parseAs: "arrayBuffer" } as const;
+  // Android detects a truncated body by its Content-Length, which decompression removes. Graph tiles are validated.
+  const headers = layer === "graph" ? {} : { "Accept-Encoding": "identity" };
+  const options = { signal, headers, parseAs: "arrayBuffer" } as const;
   return layer === "graph"
     ? client.GET("/graph/{x}/{y}", { ...options, params: { path: { x, y } } })
     : client.GET("/tiles/{layer}/{z}/{x}/{y}", { ...options, params: { path: { layer, z, x, y } } });

@@ -203,6 +203,13 @@ describe("a faulty response", () => {
     expect(findArea(context, areaId)).toMatchObject({ status: "failed", failure, downloadedAt: null });
   });
 
+  it("is detectable by its length, because map tiles are requested uncompressed", async () => {
+    await downloadArea(context);
+
+    const tileRequest = context.server.requests.find((request) => request.url.includes("/tiles/base/"));
+    expect(tileRequest.headers.get("Accept-Encoding")).toBe("identity");
+  });
+
   it("is not among the tiles of the resumed download", async () => {
     context.server.setHandler("/tiles/slope", portalPage);
     await downloadArea(context);
