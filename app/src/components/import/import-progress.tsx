@@ -1,13 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 
-import { Text } from "@/components/display/text";
 import { Button } from "@/components/form/button";
 import { Screen } from "@/components/layout/screen";
-import { Illustration } from "@/components/status/illustration";
+import { IllustratedMessage } from "@/components/status/illustrated-message";
 import { TaskProgress } from "@/components/status/task-progress";
-import { SPACING } from "@/constants/dimensions";
 
 interface Props {
   phase: "reading" | "saving";
@@ -24,24 +21,9 @@ export function ImportProgress({ phase, fraction, onCancel }: Props): ReactEleme
       onBack={onCancel}
       footer={<Button variant="tonal" label={t("common.actions.cancel")} onPress={onCancel} />}
     >
-      <View style={styles.content}>
-        <Illustration name="download" />
-        <View style={styles.texts}>
-          <Text role="heading" variant="section" style={styles.text}>
-            {title}
-          </Text>
-          <Text color="onSurfaceVariant" style={styles.text}>
-            {t(`gpx.progress.${phase}.message`)}
-          </Text>
-        </View>
+      <IllustratedMessage illustration="download" title={title} message={t(`gpx.progress.${phase}.message`)}>
         <TaskProgress fraction={fraction} label={title} />
-      </View>
+      </IllustratedMessage>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1, alignItems: "center", justifyContent: "center", gap: SPACING.xl, padding: SPACING.xl },
-  texts: { gap: SPACING.sm },
-  text: { textAlign: "center" },
-});
